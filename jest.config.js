@@ -1,0 +1,15 @@
+// Screens are tested in a real browser (e2e), so Jest runs in plain Node.
+module.exports = {
+  roots: ['<rootDir>/src', '<rootDir>/cli'],
+  testEnvironment: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
+      },
+    ],
+  },
+};

@@ -1,0 +1,24 @@
+// Lengths are in millimetres.
+
+export const RANGES = {
+  level: { min: -100_000, max: 1_000_000 },
+  chainage: { min: 0, max: 1_000_000_000 },
+  minDepth: { min: 300, max: 5000 },
+  thickness: { min: 150, max: 2000 },
+  width: { min: 300, max: 2000 },
+  wastagePct: { min: 0, max: 25 },
+} as const;
+
+export const LIMITS = {
+  points: 20_000,
+  runLength: 20_000_000,
+  totalRiseAndFall: 5_000_000,
+  markedLengths: 1000,
+  surveyBytes: 5 * 1024 * 1024,
+  /** In courses, either way. */
+  nudge: 20,
+  nameLength: 80,
+  referenceLength: 40,
+} as const;
+
+export const FREE_LIMITS = { projects: 1, runsPerProject: 1 } as const;

@@ -1,0 +1,103 @@
+import type { GoDeeper, Job, Span } from '../model/job';
+import type { LayoutKind } from '../model/records';
+import type { CubicMetres, Mm } from '../model/units';
+
+/** A level length of trench bottom, from riser to riser. */
+export interface Tread {
+  startCh: Mm;
+  endCh: Mm;
+  bottomLevel: Mm;
+}
+
+/** What the solver finds: treads from the start of the run to its end, each at another level than the last. */
+export type Layout = readonly Tread[];
+
+export interface Edits {
+  nudgeOffset: number;
+  removedStepIds: readonly string[];
+}
+
+export interface Segment extends Tread {
+  topLevel: Mm;
+}
+
+export interface Step {
+  /** Its chainage in metres, to three decimals. */
+  id: string;
+  /** Of the riser. */
+  chainage: Mm;
+  /** Always positive. */
+  height: Mm;
+  overlap: Mm;
+  /** Of the trench bottom, walking up the chainage. */
+  direction: 'up' | 'down';
+  levelBefore: Mm;
+  levelAfter: Mm;
+  /** Where the overlap ends, within the run. Null where the top of the concrete does not step there. */
+  shutter: Mm | null;
+}
+
+/** A level length of the top of the concrete, from shutter to shutter. */
+export interface ConcreteTop extends Span {
+  level: Mm;
+}
+
+export interface Quantities {
+  length: Mm;
+  volumeNet: CubicMetres;
+  volumeGross: CubicMetres;
+  volumeAsDrawn: CubicMetres;
+  volumeDig: CubicMetres;
+  /** Unrounded. */
+  avgDepth: Mm;
+}
+
+export type CheckId =
+  | 'cover'
+  | 'height'
+  | 'spacing'
+  | 'deeper'
+  | 'keepClear'
+  | 'closed'
+  | 'gauge'
+  | 'aboveGround'
+  | 'aboveFfl'
+  | 'deepTrench'
+  | 'frost';
+
+export interface Warning {
+  /** The check that failed, or input that had no effect. */
+  cause: CheckId | 'staleRemoval' | 'markOutside';
+  /** A danger breaks a rule. A caution needs a look. */
+  severity: 'danger' | 'caution';
+  text: string;
+  /** The worst place. Null where it belongs to the whole run. */
+  chainage: Mm | null;
+  /** A Go deeper that mends it: for a step left too high by a removal, and for concrete above the FFL. */
+  remedy?: GoDeeper;
+}
+
+export interface Check {
+  id: CheckId;
+  name: string;
+  passed: boolean;
+  /** The worst value against what the rule asks, in words. */
+  finding: string;
+  /** The lowest chainage of the worst value. */
+  chainage: Mm | null;
+  source: string;
+}
+
+export interface Result extends Quantities {
+  /** The input that this result belongs to. */
+  job: Job;
+  layoutKind: LayoutKind;
+  edits: Edits;
+  segments: readonly Segment[];
+  steps: readonly Step[];
+  tops: readonly ConcreteTop[];
+  /** Those that apply to this job. */
+  checks: readonly Check[];
+  /** The worst first. */
+  warnings: readonly Warning[];
+}

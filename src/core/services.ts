@@ -1,0 +1,30 @@
+import type { Billing } from './billing/billing';
+import type { Repositories, SettingsStore } from './storage/repositories';
+
+/** Each call rejects when it fails. A cancelled share is no failure. */
+export interface ReportFiles {
+  /** Renders the report into app storage, and gives its `fileUri`. */
+  save(id: string, html: string): Promise<string>;
+  /** Renders the report and opens the share sheet on it, keeping nothing. `title` is the user's text. */
+  share(html: string, title: string): Promise<void>;
+  shareSaved(fileUri: string, title: string): Promise<void>;
+  /** A file that has already gone is no failure. */
+  remove(fileUri: string): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  /** Separate from the picking, so that an oversized file is refused unread. */
+  read(): Promise<Uint8Array>;
+}
+
+/** All that the app needs from the device. The entries build it and hand it down. */
+export interface Services extends Repositories {
+  settings: SettingsStore;
+  billing: Billing;
+  reportFiles: ReportFiles;
+  /** Null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  readClipboard(): Promise<string>;
+}

@@ -1,0 +1,59 @@
+import type { Entitlement, GroundPoint, Project, Report, Run, Settings } from '../model/records';
+
+// Every write is atomic, and writes take effect in the order of their calls. A failed write rejects and changes nothing.
+
+export interface ProjectRepo {
+  /** The last edited first. */
+  list(): Promise<Project[]>;
+  save(project: Project): Promise<void>;
+  /** Takes its runs, their points and their report records with it. */
+  remove(id: string): Promise<void>;
+}
+
+export interface PointChanges {
+  /** New points and changed ones. */
+  saved: readonly GroundPoint[];
+  removedIds: readonly string[];
+}
+
+export interface RunRepo {
+  /** The oldest first. */
+  list(projectId: string): Promise<Run[]>;
+  /** Writes the run and the points that changed, and dates the project with the run's `updatedAt`. */
+  save(run: Run, points: PointChanges): Promise<void>;
+  /** Takes its points and report records with it. */
+  remove(id: string): Promise<void>;
+}
+
+/** Points are written with their run, so that the two can never disagree. */
+export interface PointRepo {
+  /** By `order`. */
+  list(runId: string): Promise<GroundPoint[]>;
+}
+
+export interface ReportRepo {
+  /** The newest first. */
+  list(runId: string): Promise<Report[]>;
+  listForProject(projectId: string): Promise<Report[]>;
+  save(report: Report): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export interface EntitlementStore {
+  load(): Promise<Entitlement | null>;
+  save(entitlement: Entitlement): Promise<void>;
+}
+
+export interface SettingsStore {
+  /** The defaults, where nothing is stored. */
+  load(): Promise<Settings>;
+  save(settings: Settings): Promise<void>;
+}
+
+export interface Repositories {
+  projects: ProjectRepo;
+  runs: RunRepo;
+  points: PointRepo;
+  reports: ReportRepo;
+  entitlement: EntitlementStore;
+}
