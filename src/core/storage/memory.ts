@@ -1,0 +1,93 @@
+import type { Entitlement, GroundPoint, Project, Report, Run } from '../model/records';
+import type { Repositories } from './repositories';
+
+/** Records are copied in and out, as a database would copy them. Hermes has no `structuredClone`. */
+const copy = <T>(value: T): T => JSON.parse(JSON.stringify(value));
+
+const compareText = (a: string, b: string) => Number(a > b) - Number(a < b);
+
+function removeWhere<T>(table: Map<string, T>, isRemoved: (record: T) => boolean) {
+  for (const [id, record] of table) if (isRemoved(record)) table.delete(id);
+}
+
+function parentIn<T>(table: Map<string, T>, id: string): T {
+  const parent = table.get(id);
+  if (!parent) throw new Error(`There is no record ${id} to save this under.`);
+  return parent;
+}
+
+/** Behaves as the SQLite repositories do, down to the order of records with the same date, and keeps nothing. */
+export function createMemoryRepositories(): Repositories {
+  const projects = new Map<string, Project>();
+  const runs = new Map<string, Run>();
+  const points = new Map<string, GroundPoint>();
+  const reports = new Map<string, Report>();
+  let entitlement: Entitlement | null = null;
+
+  function removeOrphans() {
+    removeWhere(runs, run => !projects.has(run.projectId));
+    removeWhere(points, point => !runs.has(point.runId));
+    removeWhere(reports, report => !runs.has(report.runId));
+  }
+
+  const newestReports = (isWanted: (report: Report) => boolean) =>
+    copy([...reports.values()].filter(isWanted))
+      .reverse()
+      .sort((a, b) => compareText(b.createdAt, a.createdAt));
+
+  return {
+    projects: {
+      list: async () =>
+        copy([...projects.values()])
+          .reverse()
+          .sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
+      async save(project) {
+        projects.set(project.id, copy(project));
+      },
+      async remove(id) {
+        projects.delete(id);
+        removeOrphans();
+      },
+    },
+    runs: {
+      list: async projectId =>
+        copy([...runs.values()].filter(run => run.projectId === projectId)).sort((a, b) =>
+          compareText(a.createdAt, b.createdAt),
+        ),
+      async save(run, { saved, removedIds }) {
+        const project = parentIn(projects, run.projectId);
+        for (const point of saved) if (point.runId !== run.id) parentIn(runs, point.runId);
+
+        project.updatedAt = run.updatedAt;
+        runs.set(run.id, copy(run));
+        for (const id of removedIds) points.delete(id);
+        for (const point of saved) points.set(point.id, copy(point));
+      },
+      async remove(id) {
+        runs.delete(id);
+        removeOrphans();
+      },
+    },
+    points: {
+      list: async runId =>
+        copy([...points.values()].filter(point => point.runId === runId)).sort((a, b) => a.order - b.order),
+    },
+    reports: {
+      list: async runId => newestReports(report => report.runId === runId),
+      listForProject: async projectId => newestReports(report => runs.get(report.runId)?.projectId === projectId),
+      async save(report) {
+        parentIn(runs, report.runId);
+        reports.set(report.id, copy(report));
+      },
+      async remove(id) {
+        reports.delete(id);
+      },
+    },
+    entitlement: {
+      load: async () => copy(entitlement),
+      async save(latest) {
+        entitlement = copy(latest);
+      },
+    },
+  };
+}
