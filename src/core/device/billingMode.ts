@@ -1,0 +1,3 @@
+import type { StandInMode } from '../billing/standIn';
+
+export const billingMode = (): StandInMode => 'succeed';

@@ -1,0 +1,1 @@
+export const readClipboard = async (): Promise<string> => navigator.clipboard.readText();
