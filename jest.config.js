@@ -3,6 +3,8 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/cli'],
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
+  // These ship as ES modules only.
+  transformIgnorePatterns: ['node_modules/(?!d3-array|internmap)'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

@@ -1,0 +1,76 @@
+// The shape of the concrete that a trench bottom calls for.
+import type { Span } from '../model/job';
+import type { Mm } from '../model/units';
+import { stepId } from './edits';
+import { overlapFor } from './overlap';
+import type { ConcreteTop, Layout, Segment, Step } from './types';
+
+/** From the riser to the end of the overlap, which lies on the lower side. */
+export const stepSpan = ({ chainage, overlap, direction }: Step): Span =>
+  direction === 'down' ? { from: chainage, to: chainage + overlap } : { from: chainage - overlap, to: chainage };
+
+function stepBetween(before: Segment, after: Segment, thickness: Mm): Step {
+  const rise = after.bottomLevel - before.bottomLevel;
+  return {
+    id: stepId(after.startCh),
+    chainage: after.startCh,
+    height: Math.abs(rise),
+    overlap: overlapFor(Math.abs(rise), thickness),
+    direction: rise > 0 ? 'up' : 'down',
+    levelBefore: before.bottomLevel,
+    levelAfter: after.bottomLevel,
+    shutter: null,
+  };
+}
+
+function lay(tops: ConcreteTop[], from: Mm, to: Mm, level: Mm): void {
+  if (to <= from) return;
+  const last = tops[tops.length - 1];
+  if (last?.level === level) last.to = to;
+  else tops.push({ from, to, level });
+}
+
+/** Adds a slab to the end of the tops. Where it runs over concrete that is already there, the higher top stands. */
+function pour(tops: ConcreteTop[], from: Mm, to: Mm, level: Mm): void {
+  let first = tops.length;
+  while (first > 0 && tops[first - 1].to > from) first--;
+  let reached = from;
+  for (const under of tops.splice(first)) {
+    lay(tops, under.from, from, under.level);
+    lay(tops, Math.max(under.from, from), Math.min(under.to, to), Math.max(under.level, level));
+    lay(tops, Math.max(under.from, to), under.to, under.level);
+    reached = under.to;
+  }
+  lay(tops, reached, to, level);
+}
+
+/** Each segment's concrete runs on past its risers, over whichever neighbours are lower. */
+function topsOf(segments: readonly Segment[], steps: readonly Step[]): ConcreteTop[] {
+  const start = segments[0].startCh;
+  const end = segments[segments.length - 1].endCh;
+  const tops: ConcreteTop[] = [];
+  segments.forEach(({ startCh, endCh, topLevel }, index) => {
+    const back = steps[index - 1]?.direction === 'up' ? steps[index - 1].overlap : 0;
+    const on = steps[index]?.direction === 'down' ? steps[index].overlap : 0;
+    pour(tops, Math.max(start, startCh - back), Math.min(end, endCh + on), topLevel);
+  });
+  return tops;
+}
+
+export function shapeConcrete(layout: Layout, thickness: Mm) {
+  const segments = layout.map(({ startCh, endCh, bottomLevel }) => ({
+    startCh,
+    endCh,
+    bottomLevel,
+    topLevel: bottomLevel + thickness,
+  }));
+  const steps = segments.slice(1).map((after, index) => stepBetween(segments[index], after, thickness));
+  const tops = topsOf(segments, steps);
+  const shutters = new Set(tops.slice(1).map(top => top.from));
+  for (const step of steps) {
+    const { from, to } = stepSpan(step);
+    const overlapEnd = step.direction === 'down' ? to : from;
+    if (shutters.has(overlapEnd)) step.shutter = overlapEnd;
+  }
+  return { segments, steps, tops };
+}

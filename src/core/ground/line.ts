@@ -1,0 +1,42 @@
+// The ground between the points: straight, and never rounded.
+import { bisector } from 'd3-array';
+import type { Point, Span } from '../model/job';
+import type { Mm } from '../model/units';
+
+const byChainage = bisector((point: Point) => point.chainage);
+
+export const extentOf = (points: readonly Point[]): Span => ({
+  from: points[0].chainage,
+  to: points[points.length - 1].chainage,
+});
+
+/** The part of a span that lies on the run, or null if none does. */
+export function clipTo(run: Span, { from, to }: Span): Span | null {
+  return to < run.from || from > run.to ? null : { from: Math.max(from, run.from), to: Math.min(to, run.to) };
+}
+
+/** The index of the point that ends the straight at this chainage. */
+export const straightAt = (points: readonly Point[], chainage: Mm): number =>
+  byChainage.right(points, chainage, 1, points.length - 1);
+
+/** Multiplying first keeps a whole-millimetre answer exact. */
+export const levelBetween = (start: Point, end: Point, chainage: Mm): Mm =>
+  start.level + ((end.level - start.level) * (chainage - start.chainage)) / (end.chainage - start.chainage);
+
+export function groundAt(points: readonly Point[], chainage: Mm): Mm {
+  const end = straightAt(points, chainage);
+  return levelBetween(points[end - 1], points[end], chainage);
+}
+
+/** The ground over a span of the run: its two ends, and the points between them. */
+export function groundOver(points: readonly Point[], { from, to }: Span): Point[] {
+  let next = straightAt(points, from);
+  const line = [{ chainage: from, level: levelBetween(points[next - 1], points[next], from) }];
+  while (points[next].chainage < to) line.push(points[next++]);
+  line.push({ chainage: to, level: levelBetween(points[next - 1], points[next], to) });
+  return line;
+}
+
+/** The first of the lowest points. */
+export const lowestOf = (line: readonly Point[]): Point => line.reduce((a, b) => (b.level < a.level ? b : a));
+export const highestOf = (line: readonly Point[]): Point => line.reduce((a, b) => (b.level > a.level ? b : a));

@@ -1,0 +1,71 @@
+import { LIMITS } from '../../config/limits';
+import type { GoDeeper, Job, KeepClear } from '../model/job';
+import { refuse, type Refusal, type Refusals } from '../model/reading';
+import type { Parameters, Run } from '../model/records';
+import { extentOf } from './line';
+import { cornerClearances, nameCorners, readMark, TOO_MANY_MARKS } from './marks';
+import { readParameters, type ParameterName } from './parameters';
+import { resolveGround, type Ground, type GroundRow, type RowField } from './resolve';
+
+export type RunInput = Parameters & Pick<Run, 'datumMode' | 'layout' | 'closed' | 'marks'>;
+export type RowInput = GroundRow & { corner?: boolean };
+
+/** Something that stops the calculation, and the field to mend. */
+export type Problem = { refusal: Refusal } & (
+  | { place: 'parameter'; name: ParameterName }
+  | { place: 'point'; index: number; field: RowField }
+  | { place: 'mark'; id: string }
+);
+
+export type JobReading = { job: Job; problem: null } | { job: null; problem: Problem };
+
+const stop = (problem: Problem): JobReading => ({ job: null, problem });
+
+function firstOf<Fields>(refusals: Refusals<Fields>): [keyof Fields, Refusal] {
+  return Object.entries(refusals).find(([, refusal]) => refusal) as [keyof Fields, Refusal];
+}
+
+/** A run as typed becomes a job, or else its first problem. Pass `ground` where the rows are already resolved. */
+export function readJob(run: RunInput, rows: readonly RowInput[], ground: Ground = resolveGround(rows)): JobReading {
+  const { values, refusals } = readParameters(run, run.layout);
+  if (!values) {
+    const [name, refusal] = firstOf(refusals);
+    return stop({ place: 'parameter', name, refusal });
+  }
+
+  const { points, resolved } = ground;
+  if (!points) {
+    const [index, rowRefusals] = ground.refusals.entries().next().value!;
+    const [field, refusal] = firstOf<Record<RowField, unknown>>(rowRefusals);
+    return stop({ place: 'point', index, field, refusal });
+  }
+
+  const room = LIMITS.markedLengths - run.marks.length;
+  if (room < 0) return stop({ place: 'mark', id: run.marks[LIMITS.markedLengths].id, refusal: refuse(TOO_MANY_MARKS) });
+  const cornerChainages = [];
+  for (let index = 0; index < rows.length; index++) {
+    const point = rows[index].corner && resolved[index];
+    if (!point) continue;
+    if (cornerChainages.length === room) {
+      return stop({ place: 'point', index, field: 'chainage', refusal: refuse(TOO_MANY_MARKS) });
+    }
+    cornerChainages.push(point.chainage);
+  }
+
+  const deeper: GoDeeper[] = [];
+  const keepClear: KeepClear[] = [];
+  for (const mark of run.marks) {
+    const reading = readMark(mark, points);
+    if (!reading.values) return stop({ place: 'mark', id: mark.id, refusal: firstOf(reading.refusals)[1] });
+    const { from, to, value } = reading.values;
+    const length = { from, to, label: mark.label.trim(), markId: mark.id };
+    if (mark.kind === 'deeper') deeper.push({ ...length, level: value });
+    else keepClear.push(length);
+  }
+
+  const { datumMode, closed } = run;
+  const { datumLevel: datum, ...sizes } = values;
+  const corners = nameCorners(cornerChainages, extentOf(points), closed);
+  keepClear.push(...cornerClearances(corners, extentOf(points), closed));
+  return { job: { points, datum, datumMode, ...sizes, closed, deeper, keepClear, corners }, problem: null };
+}
