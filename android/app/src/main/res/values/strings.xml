@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FoundationSteps</string>
+    <string name="app_name">Foundation Steps</string>
 </resources>
