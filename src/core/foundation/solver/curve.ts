@@ -1,0 +1,116 @@
+import type { Mm } from '../../model/units';
+import { indexAt } from './sorted';
+import type { StepKind } from './stepRules';
+
+/** The steps of a part-built layout, the last first. */
+export interface Trail {
+  kind: StepKind;
+  /** Its riser stands here, unless the next step pushes it back. */
+  latest: Mm;
+  stepCount: number;
+  /** Null at the start of the run. */
+  previous: Trail | null;
+}
+
+/** From `from` until the next piece, this trail is the best and scores `base + slope × position`. */
+export interface Piece {
+  from: Mm;
+  base: number;
+  slope: number;
+  trail: Trail;
+}
+
+/**
+ * The best score on one shelf against a position, as straight pieces in order. A score is the area between the
+ * layout so far and the shelf's course, in courses × mm, less the price of its steps. Measured so, it changes at
+ * a step and not along a tread. It never falls, since a later position only leaves more room.
+ */
+export type Curve = Piece[];
+
+/** Scores are whole numbers, so a head start of 1 settles an equal score and nothing else. */
+const headStart = (stepCount: number, rivalStepCount: number): number => (stepCount < rivalStepCount ? 1 : 0);
+
+function extend(curve: Curve, from: Mm, base: number, slope: number, trail: Trail): void {
+  if (curve.length > 0) {
+    const last = curve[curve.length - 1];
+    if (last.trail === trail && last.slope === slope) return;
+    if (last.from === from) curve.pop();
+  }
+  curve.push({ from, base, slope, trail });
+}
+
+/** Raises `curve`, between two positions, to wherever `rival` beats it once moved `delay` further along the run. */
+export function keepBest(curve: Curve, rival: Curve, delay: Mm, from: Mm, to: Mm): void {
+  let position = Math.max(from, rival[0].from + delay);
+  if (position > to) return;
+  let rivalIndex = indexAt(rival, position - delay);
+  const heldIndex = indexAt(curve, position);
+  let held = heldIndex < 0 ? null : curve[heldIndex];
+  const ahead = curve.splice(heldIndex + 1);
+  let aheadIndex = 0;
+
+  while (position <= to) {
+    const { slope, trail, base: undelayed } = rival[rivalIndex];
+    const base = undelayed - slope * delay;
+    const rivalEnds = rivalIndex + 1 < rival.length ? rival[rivalIndex + 1].from + delay : to + 1;
+    const heldEnds = aheadIndex < ahead.length ? ahead[aheadIndex].from : to + 1;
+    let next = rivalEnds < heldEnds ? rivalEnds : heldEnds;
+
+    if (held === null) {
+      extend(curve, position, base, slope, trail);
+    } else {
+      const gain = slope - held.slope;
+      const lead = base - held.base + gain * position + headStart(trail.stepCount, held.trail.stepCount);
+      const leadAtLast = lead + gain * (next - 1 - position);
+      if (lead > 0) {
+        extend(curve, position, base, slope, trail);
+        if (leadAtLast <= 0) next = position + Math.ceil(lead / -gain);
+      } else {
+        extend(curve, position, held.base, held.slope, held.trail);
+        if (leadAtLast > 0) next = position + Math.floor(-lead / gain) + 1;
+      }
+    }
+
+    position = next;
+    if (position === rivalEnds) rivalIndex++;
+    if (position === heldEnds) held = ahead[aheadIndex++];
+  }
+}
+
+/**
+ * Adds a step. `ready` is the best score with room for its riser at each position up to `to`.
+ * The result is the best score on the next shelf with the riser at or before each position.
+ */
+export function afterStep(ready: Curve, kind: StepKind, price: number, to: Mm): Curve {
+  const { places, rise } = kind;
+  const curve: Curve = [];
+  let best: Trail | null = null;
+  let bestScore = 0;
+
+  for (let i = 0; i < ready.length; i++) {
+    const piece = ready[i];
+    const pieceTo = i + 1 < ready.length ? ready[i + 1].from - 1 : to;
+    const base = piece.base - price;
+    const slope = piece.slope - rise;
+    const stepCount = piece.trail.stepCount + 1;
+
+    for (let p = Math.max(0, indexAt(places, piece.from)); p < places.length && places[p].from <= pieceTo; p++) {
+      let first = Math.max(piece.from, places[p].from);
+      const last = Math.min(pieceTo, places[p].to);
+      if (first > last) continue;
+
+      const latest = slope > 0 ? last : first;
+      const score = base + slope * latest;
+      if (best !== null) {
+        const toBeat = bestScore - headStart(stepCount, best.stepCount);
+        if (score <= toBeat) continue;
+        if (base + slope * first <= toBeat) first = Math.floor((toBeat - base) / slope) + 1;
+      }
+      best = { kind, latest, stepCount, previous: piece.trail };
+      bestScore = score;
+      if (first < latest) extend(curve, first, base, slope, best);
+      extend(curve, first < latest ? latest + 1 : latest, score, 0, best);
+    }
+  }
+  return curve;
+}

@@ -1,0 +1,11 @@
+/** The index of the last item that starts at or before `position`, or -1. The items are in order of `from`. */
+export function indexAt(items: readonly { readonly from: number }[], position: number): number {
+  let before = -1;
+  let after = items.length;
+  while (after - before > 1) {
+    const middle = (before + after) >> 1;
+    if (items[middle].from <= position) before = middle;
+    else after = middle;
+  }
+  return before;
+}
