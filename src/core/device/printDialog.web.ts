@@ -22,7 +22,8 @@ export async function printHtml(html: string, title: string): Promise<void> {
   if (!page) throw new Error('The report could not be opened for printing.');
   // "Save as PDF" names the file after the tab in some browsers, and after the frame in others.
   const tabTitle = document.title;
-  document.title = page.document.title = safeFileName(title);
+  page.document.title = safeFileName(title);
+  page.addEventListener('beforeprint', () => (document.title = page.document.title));
+  page.addEventListener('afterprint', () => (document.title = tabTitle));
   page.print();
-  document.title = tabTitle;
 }
