@@ -14,7 +14,8 @@ export async function printHtml(html: string, title: string): Promise<void> {
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
   frame.srcdoc = html;
   await new Promise(resolve => {
-    frame.addEventListener('load', resolve);
+    // Called within the load event, `print` would return at once and open its dialog later.
+    frame.addEventListener('load', () => setTimeout(resolve));
     document.body.append(frame);
   });
 
@@ -22,8 +23,7 @@ export async function printHtml(html: string, title: string): Promise<void> {
   if (!page) throw new Error('The report could not be opened for printing.');
   // "Save as PDF" names the file after the tab in some browsers, and after the frame in others.
   const tabTitle = document.title;
-  page.document.title = safeFileName(title);
-  page.addEventListener('beforeprint', () => (document.title = page.document.title));
-  page.addEventListener('afterprint', () => (document.title = tabTitle));
+  document.title = page.document.title = safeFileName(title);
   page.print();
+  document.title = tabTitle;
 }
