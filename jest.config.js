@@ -4,7 +4,7 @@ module.exports = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
   // These ship as ES modules only.
-  transformIgnorePatterns: ['node_modules/(?!d3-array|internmap)'],
+  transformIgnorePatterns: ['node_modules/(?!@exodus|d3-array|internmap)'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

@@ -22,11 +22,12 @@ const LONGEST_WHOLE_PART = 12;
 
 const tidy = (text: string): string => text.replace(DASHES, '-').replace(/\s+/g, ' ').trim().toLowerCase();
 const withoutMetres = (text: string): string => text.replace(/([\d.,]) ?m$/, '$1');
-const quote = (text: string): string => `“${text.length > 20 ? `${text.slice(0, 20)}…` : text}”`;
+const ungroup = (text: string): string =>
+  text.replace(GROUPED, (_, head, groups, _mark, tail) => head + groups.replace(/\D/g, '') + tail);
+export const quote = (text: string): string => `“${text.length > 20 ? `${text.slice(0, 20)}…` : text}”`;
 
 function readThousandths(text: string, noun: string, extra: ExtraDecimals): Reading<number> {
-  const ungrouped = text.replace(GROUPED, (_, head, groups, _mark, tail) => head + groups.replace(/\D/g, '') + tail);
-  const parts = DECIMAL.exec(ungrouped);
+  const parts = DECIMAL.exec(ungroup(text));
   if (!parts) return refuse(`${quote(text)} is not a number. Use digits and one decimal point, such as 12.5.`);
   const [, sign, whole, decimals = ''] = parts;
   if (whole === '' && decimals === '') return refuse(`Enter the ${noun}.`, true);
@@ -37,6 +38,13 @@ function readThousandths(text: string, noun: string, extra: ExtraDecimals): Read
   // An exact half goes up, which for a negative number is towards zero.
   if (sign === '-') return accept(0 - size - (/^(?:[6-9]|50*[1-9])/.test(rest) ? 1 : 0));
   return accept(size + (/^[5-9]/.test(rest) ? 1 : 0));
+}
+
+/** Every decimal is kept, for a figure that is converted or measured from before it is rounded. */
+export function readDecimal(text: string, noun: string): Reading<number> {
+  const bare = withoutMetres(tidy(text));
+  const reading = readThousandths(bare, noun, 'round');
+  return reading.ok ? accept(Number(ungroup(bare).replace(/ /g, '').replace(',', '.'))) : reading;
 }
 
 export function checkRange(length: Mm, noun: string, { min, max }: Range): Reading<Mm> {
