@@ -1,5 +1,6 @@
 import { cross, range } from 'd3-array';
 import { quote } from '../../model/numbers';
+import { accept, refuse, type Reading } from '../../model/reading';
 import { isInputMode, type Role } from './headings';
 import type { Answer, Column, Obstacle, SurveyColumns, SurveyTable } from './types';
 
@@ -15,7 +16,7 @@ export const alongColumns = (along: Along): number[] =>
 export const nameOf = ({ heading, name }: Column): string => (heading ? quote(heading) : name.toLowerCase());
 
 /** With the value column read as its heading says, and otherwise as levels. */
-export function pairColumns({ columns }: SurveyTable, along: Along, value: number): SurveyColumns {
+function pairColumns({ columns }: SurveyTable, along: Along, value: number): SurveyColumns {
   const { role } = columns[value];
   return { ...along, value, mode: isInputMode(role) ? role : 'level' };
 }
@@ -80,7 +81,7 @@ function answersFrom(table: SurveyTable, alongs: readonly Along[], values: reado
   }));
 }
 
-export function listColumns(columns: readonly Column[]): string {
+function listColumns(columns: readonly Column[]): string {
   const names = columns.slice(0, MOST_NAMED).map(nameOf);
   const last = columns.length > MOST_NAMED ? 'more' : names.pop();
   return names.length > 0 ? `${names.join(', ')} and ${last}` : `${last}`;
@@ -117,4 +118,24 @@ export function checkColumns({ columns }: SurveyTable, chosen: SurveyColumns): S
   const ask = (message: string): Obstacle => ({ message, ask: 'columns', answers: [] });
   if (missing !== undefined) return ask(`The survey has no column ${missing + 1}.`);
   return new Set(indexes).size < indexes.length ? ask('One column cannot be used twice.') : chosen;
+}
+
+/** A heading in any case, with or without its unit, or else a number from 1. */
+function columnNamed({ columns }: SurveyTable, name: string): Reading<number> {
+  const wanted = name.trim().toLowerCase();
+  const indexesBy = (spelling: (heading: string) => string) =>
+    range(columns.length).filter(index => wanted !== '' && spelling(columns[index].heading.toLowerCase()) === wanted);
+  const exact = indexesBy(heading => heading);
+  const matches = exact.length > 0 ? exact : indexesBy(heading => heading.split(/[([]/)[0].trim());
+  if (matches.length === 1) return accept(matches[0]);
+  if (matches.length > 1) return refuse(`More than one column is headed ${quote(name)}. Give its number, from 1.`);
+  if (/^\d+$/.test(wanted) && columns[Number(wanted) - 1]) return accept(Number(wanted) - 1);
+  return refuse(`The survey has no column ${quote(name)}. It has ${listColumns(columns)}.`);
+}
+
+export function columnsNamed(table: SurveyTable, chainage: string, level: string): Reading<SurveyColumns> {
+  const along = columnNamed(table, chainage);
+  if (!along.ok) return along;
+  const value = columnNamed(table, level);
+  return value.ok ? accept(pairColumns(table, { chainage: along.value }, value.value)) : value;
 }

@@ -1,4 +1,5 @@
 // bytes -> decode -> text -> split -> table -> columns, units and rows -> the points of a run
+export { columnsNamed } from './columns';
 export { decodeSurvey, refuseOversize } from './decode';
 export { readSurvey } from './read';
 export { parseSurvey } from './table';

@@ -68,7 +68,7 @@ export function settleUnits(along: Column, value: Column, choices: SurveyChoices
   const which = stated.along === stated.level ? 'figures' : stated.level === 'm' ? 'distances' : 'levels';
   const readings = [stated, ...(along.unit && value.unit ? [] : [{ along: foreign, level: foreign }]), metres];
   return {
-    message: `The survey says that its ${which} are in ${UNITS[foreign].name}, but a run is in metres.`,
+    message: `The survey says that its ${which} are in ${UNITS[foreign].name}, but a run is in metres, so they need converting.`,
     ask: null,
     answers: readings.map(answerFor),
   };

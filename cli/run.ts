@@ -1,0 +1,48 @@
+import { CommanderError } from 'commander';
+import { evaluate } from '../src/core/foundation/evaluate';
+import { solve } from '../src/core/foundation/solver/solve';
+import { readJob, type Problem } from '../src/core/ground/readJob';
+import { finish } from '../src/core/model/task';
+import { BadInput } from './badInput';
+import { loadSurvey } from './input';
+import { PARAMETER_OPTIONS, readArguments } from './options';
+import { asJson, asText, printable, surveyNotes } from './output';
+
+export interface Terminal {
+  /** A function, because opening standard input takes time and most runs do not need it. */
+  stdin(): AsyncIterable<Uint8Array>;
+  out(text: string): void;
+  err(text: string): void;
+}
+
+function placeOf(problem: Problem): string {
+  if (problem.place === 'parameter') return PARAMETER_OPTIONS[problem.name];
+  return problem.place === 'mark' ? problem.id : `Point ${problem.index + 1}`;
+}
+
+async function calculate(args: readonly string[], { stdin, out, err }: Terminal): Promise<void> {
+  const request = readArguments(args, out);
+  const survey = await loadSurvey(request, stdin);
+  const { job, problem } = readJob(request.run, survey.rows);
+  if (!job) throw new BadInput(`${placeOf(problem)}: ${problem.refusal.error}`);
+
+  const { layout } = request.run;
+  const result = evaluate(job, layout, finish(solve(job, layout)), request.edits);
+  const notes = surveyNotes(survey);
+  out(request.json ? asJson(result) : asText(result, notes));
+  // The JSON has no place for them.
+  if (request.json) for (const note of notes) err(`Note: ${note}\n`);
+}
+
+/** Returns the exit status. */
+export async function run(args: readonly string[], terminal: Terminal): Promise<number> {
+  try {
+    await calculate(args, terminal);
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError && error.exitCode === 0) return 0;
+    if (!(error instanceof BadInput || error instanceof CommanderError)) throw error;
+    terminal.err(`foundation-steps: ${printable(error.message.replace(/^error: /, ''))}\n`);
+    return 1;
+  }
+}
