@@ -34,3 +34,5 @@ export const LAYOUTS = {
     stepPrice: COURSE * 3000,
   },
 } as const;
+
+export const LAYOUT_KINDS = ['follow', 'fewer', 'block'] as const;

@@ -10,17 +10,26 @@ import { inMetres } from '../model/words';
 export type ParameterName = keyof Parameters;
 export type ParameterValues = Record<ParameterName, number>;
 
+export const PARAMETER_NOUNS: Record<ParameterName, string> = {
+  datumLevel: 'datum level',
+  minDepth: 'minimum depth',
+  thickness: 'thickness',
+  width: 'width',
+  wastagePct: 'wastage',
+  maxStep: 'maximum step',
+};
+
 const ANY_STEP = { min: COURSE, max: RANGES.thickness.max };
 
 const wholeCoursesIn = (length: Mm): Mm => length - (length % COURSE);
 
-const readThickness = (text: string) => readLength(text, 'thickness', RANGES.thickness);
+const readThickness = (text: string) => readLength(text, PARAMETER_NOUNS.thickness, RANGES.thickness);
 
 function readMaxStep({ maxStep, thickness }: Parameters): Reading<Mm> {
   const concrete = readThickness(thickness);
   const highest = wholeCoursesIn(concrete.ok ? concrete.value : ANY_STEP.max);
   if (maxStep === null) return accept(Math.min(USUAL_MAX_STEP, highest));
-  const step = readLength(maxStep, 'maximum step', ANY_STEP);
+  const step = readLength(maxStep, PARAMETER_NOUNS.maxStep, ANY_STEP);
   if (!step.ok) return step;
   if (concrete.ok && step.value > concrete.value) {
     return refuse(`A step cannot be higher than the thickness. Use ${inMetres(highest)} or less.`);
@@ -32,11 +41,11 @@ function readMaxStep({ maxStep, thickness }: Parameters): Reading<Mm> {
 }
 
 const readers: Record<ParameterName, (parameters: Parameters) => Reading<number>> = {
-  datumLevel: ({ datumLevel }) => readLength(datumLevel, 'datum level', RANGES.level),
-  minDepth: ({ minDepth }) => readLength(minDepth, 'minimum depth', RANGES.minDepth),
+  datumLevel: ({ datumLevel }) => readLength(datumLevel, PARAMETER_NOUNS.datumLevel, RANGES.level),
+  minDepth: ({ minDepth }) => readLength(minDepth, PARAMETER_NOUNS.minDepth, RANGES.minDepth),
   thickness: ({ thickness }) => readThickness(thickness),
-  width: ({ width }) => readLength(width, 'width', RANGES.width),
-  wastagePct: ({ wastagePct }) => readPercentage(wastagePct, 'wastage', RANGES.wastagePct),
+  width: ({ width }) => readLength(width, PARAMETER_NOUNS.width, RANGES.width),
+  wastagePct: ({ wastagePct }) => readPercentage(wastagePct, PARAMETER_NOUNS.wastagePct, RANGES.wastagePct),
   maxStep: readMaxStep,
 };
 

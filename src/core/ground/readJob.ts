@@ -2,9 +2,10 @@ import { LIMITS } from '../../config/limits';
 import type { GoDeeper, Job, KeepClear } from '../model/job';
 import { refuse, type Refusal, type Refusals } from '../model/reading';
 import type { Parameters, Run } from '../model/records';
+import { formatCount } from '../model/words';
 import { extentOf } from './line';
 import { cornerClearances, nameCorners, readMark, TOO_MANY_MARKS } from './marks';
-import { readParameters, type ParameterName } from './parameters';
+import { PARAMETER_NOUNS, readParameters, type ParameterName } from './parameters';
 import { resolveGround, type Ground, type GroundRow, type RowField } from './resolve';
 
 export type RunInput = Parameters & Pick<Run, 'datumMode' | 'layout' | 'closed' | 'marks'>;
@@ -68,4 +69,10 @@ export function readJob(run: RunInput, rows: readonly RowInput[], ground: Ground
   const corners = nameCorners(cornerChainages, extentOf(points), closed);
   keepClear.push(...cornerClearances(corners, extentOf(points), closed));
   return { job: { points, datum, datumMode, ...sizes, closed, deeper, keepClear, corners }, problem: null };
+}
+
+/** Where a problem is, to follow a word such as "check". */
+export function problemPlace(problem: Problem): string {
+  if (problem.place === 'point') return `point ${formatCount(problem.index + 1)}`;
+  return problem.place === 'mark' ? 'a marked length' : `the ${PARAMETER_NOUNS[problem.name]}`;
 }

@@ -20,7 +20,7 @@ export function readForm<Fields>(readings: { [Name in keyof Fields]: Reading<Fie
   const values = {} as Fields;
   const refusals: Refusals<Fields> = {};
   for (const name in readings) {
-    const reading = readings[name];
+    const reading: Reading<Fields[typeof name]> = readings[name];
     if (reading.ok) values[name] = reading.value;
     else refusals[name] = reading;
   }

@@ -1,0 +1,125 @@
+// Edits to the points table. Each gives new rows, and keeps every row that it did not change.
+import { newId } from '../model/identity';
+import type { Point } from '../model/job';
+import { formatEntry, type Entry } from '../model/numbers';
+import type { GroundPoint, InputMode } from '../model/records';
+import { formatMetres, roundHalfUp, type Mm } from '../model/units';
+import { levelBetween } from './line';
+import { readRow, resolveGround, type GroundRow, type RowField } from './resolve';
+import { Traverse } from './traverse';
+
+export type Rows = readonly GroundPoint[];
+
+/** Room for twenty insertions at one place before the rows are renumbered. */
+const ORDER_GAP = 2 ** 20;
+
+export const blankRow = (inputMode: InputMode): GroundRow => ({ chainage: '', inputMode, inputValue: '' });
+
+export function appendRows(rows: Rows, runId: string, added: readonly GroundRow[]): Rows {
+  const lastOrder = rows[rows.length - 1]?.order ?? 0;
+  return rows.concat(
+    added.map((row, index) => ({
+      corner: false,
+      ...row,
+      id: newId(),
+      runId,
+      order: lastOrder + (index + 1) * ORDER_GAP,
+    })),
+  );
+}
+
+/** Without the rows at the end that have no value yet, such as the two that a new run starts with. */
+export function withoutUnusedEnd(rows: Rows): Rows {
+  let length = rows.length;
+  while (length > 0 && rows[length - 1].inputValue.trim() === '') length--;
+  return rows.slice(0, length);
+}
+
+export function changeRow(rows: Rows, index: number, change: Partial<GroundPoint>): Rows {
+  const row = rows[index];
+  if (Object.entries(change).every(([name, value]) => row[name as keyof GroundPoint] === value)) return rows;
+  const changed = rows.slice();
+  changed[index] = { ...row, ...change };
+  return changed;
+}
+
+/** Rewrites a field as it was understood. What was not understood stays as typed. */
+export function understandField(rows: Rows, index: number, field: RowField): Rows {
+  const { chainage, entry } = readRow(rows[index]);
+  if (field === 'chainage')
+    return chainage.ok ? changeRow(rows, index, { chainage: formatMetres(chainage.value) }) : rows;
+  if (!entry.ok || (index === 0 && entry.value.mode !== 'level')) return rows;
+  return changeRow(rows, index, { inputMode: entry.value.mode, inputValue: formatEntry(entry.value) });
+}
+
+/** Any grade or ratio that would no longer give its point's level is replaced by that level. */
+function holdLevels(rows: Rows, wanted: readonly (Point | null)[]): Rows {
+  const traverse = new Traverse();
+  return rows.map((row, index) => {
+    if (readRow(row).blank) return row;
+    const level = wanted[index]?.level;
+    const holds = level === undefined || traverse.levelOf(readRow(row)) === level;
+    const held: GroundPoint = holds ? row : { ...row, inputMode: 'level', inputValue: formatMetres(level) };
+    traverse.advance(readRow(held));
+    return held;
+  });
+}
+
+const spliced = <Item>(items: readonly Item[], index: number, removed: number, ...added: Item[]): Item[] =>
+  items.slice(0, index).concat(added, items.slice(index + removed));
+
+export function deleteRow(rows: Rows, index: number): Rows {
+  const kept = holdLevels(spliced(rows, index, 1), spliced(resolveGround(rows).resolved, index, 1));
+  return kept.length > 0 ? kept : appendRows([], rows[0].runId, [blankRow('level')]);
+}
+
+function midpoint(before: Point | null, after: Point | null): Point | null {
+  if (!before || !after || after.chainage - before.chainage < 2) return null;
+  const chainage = roundHalfUp((before.chainage + after.chainage) / 2);
+  return { chainage, level: roundHalfUp(levelBetween(before, after, chainage)) };
+}
+
+/** Between two good points the new one lies half way, on the ground line. Anywhere else it is blank. */
+export function insertRowAfter(rows: Rows, index: number): Rows {
+  const [before, after] = [rows[index], rows[index + 1]];
+  if (!after) return appendRows(rows, before.runId, [blankRow(before.inputMode)]);
+  if (after.order - before.order < 2) {
+    const spaced = rows.map((row, place) => ({ ...row, order: (place + 1) * ORDER_GAP }));
+    return insertRowAfter(spaced, index);
+  }
+  const { resolved } = resolveGround(rows);
+  const point = midpoint(resolved[index], resolved[index + 1]);
+  const row: GroundPoint = {
+    ...after,
+    ...(point ? { chainage: formatMetres(point.chainage) } : blankRow(after.inputMode)),
+    id: newId(),
+    order: Math.floor((before.order + after.order) / 2),
+    corner: false,
+  };
+  return holdLevels(spliced(rows, index + 1, 0, row), spliced(resolved, index + 1, 0, point));
+}
+
+/** In thousandths. Flat ground gives an infinite ratio. */
+function slopeAs(mode: InputMode, entry: Entry, length: Mm, rise: Mm): number {
+  if (entry.mode === mode) return entry.thousandths;
+  // A grade times its ratio is 100, so one converts to the other without passing through rounded levels.
+  if (entry.mode !== 'level') return 100e6 / entry.thousandths;
+  return mode === 'grade' ? (rise * 100_000) / length : (length * 1000) / rise;
+}
+
+/** Converts the value to the nearest three decimals. A row that gives no level yet keeps its text. */
+export function changeMode(rows: Rows, index: number, inputMode: InputMode): Rows {
+  if (rows[index].inputMode === inputMode) return rows;
+  const { resolved } = resolveGround(rows);
+  const point = resolved[index];
+  const { entry } = readRow(rows[index]);
+  if (!point || !entry.ok) return changeRow(rows, index, { inputMode });
+  if (inputMode === 'level') return changeRow(rows, index, { inputMode, inputValue: formatMetres(point.level) });
+
+  let previous = index - 1;
+  while (previous >= 0 && readRow(rows[previous]).blank) previous--;
+  const from = resolved[previous];
+  const slope = from ? slopeAs(inputMode, entry.value, point.chainage - from.chainage, point.level - from.level) : NaN;
+  const inputValue = Number.isFinite(slope) ? formatEntry({ mode: inputMode, thousandths: roundHalfUp(slope) }) : '';
+  return changeRow(rows, index, { inputMode, inputValue });
+}

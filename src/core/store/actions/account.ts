@@ -1,0 +1,47 @@
+import type { Product, PurchaseOutcome } from '../../billing/billing';
+import { isFree, type Want } from '../../billing/freeLimits';
+import type { Settings } from '../../model/records';
+import { announced, premiumChecked, settingsChanged, upgradeOffered } from '../session';
+import type { Thunk } from '../state';
+
+/** Whether the user may go ahead. If not, the Upgrade sheet opens. */
+export const permit =
+  (want: Want): Thunk<boolean> =>
+  (dispatch, getState) => {
+    const allowed = getState().session.premium || isFree(want);
+    if (!allowed) dispatch(upgradeOffered(want.feature));
+    return allowed;
+  };
+
+export const loadProduct = (): Thunk<Promise<Product>> => (_dispatch, _getState, context) =>
+  context.services.billing.getProduct();
+
+const REFUSALS: Record<Exclude<PurchaseOutcome, 'premium'>, string> = {
+  cancelled: 'The purchase was cancelled. Nothing has changed.',
+  failed: 'The purchase failed. Nothing has changed, so you can try again.',
+  unreachable: 'The store cannot be reached. Try again when you have a connection.',
+  nothingToRestore: 'There is no purchase to restore.',
+};
+
+/** Gives the reason, if premium was not granted. */
+export const purchase =
+  (way: 'buy' | 'restore'): Thunk<Promise<string | null>> =>
+  async (dispatch, _getState, { services }) => {
+    const outcome = await services.billing[way]().catch(() => 'failed' as const);
+    if (outcome !== 'premium') return REFUSALS[outcome];
+    dispatch(premiumChecked(true));
+    dispatch(upgradeOffered(null));
+    dispatch(announced('Premium is on.'));
+    return null;
+  };
+
+export const changeSettings =
+  (change: Partial<Settings>): Thunk =>
+  (dispatch, getState, { saver }) => {
+    const settings = { ...getState().session.settings, ...change };
+    dispatch(settingsChanged(settings));
+    saver.saveSettings(settings);
+  };
+
+/** Also the retry after a failed write. */
+export const flushSaves = (): Thunk<Promise<void>> => (_dispatch, _getState, context) => context.saver.flush();

@@ -1,0 +1,79 @@
+// What the user does to a calculated layout.
+import { LIMITS } from '../../../config/limits';
+import { hasEdits } from '../../foundation/calculate';
+import { chainageOfStep } from '../../foundation/edits';
+import type { Warning } from '../../foundation/types';
+import { TOO_MANY_MARKS } from '../../ground/marks';
+import { newId } from '../../model/identity';
+import type { DatumMode, LayoutKind, Mark, Run } from '../../model/records';
+import { formatMetres } from '../../model/units';
+import { selectRows, selectRun } from '../selectors';
+import { announced } from '../session';
+import type { Thunk } from '../state';
+import { changeSettings, permit } from './account';
+import { editRun } from './edit';
+
+export const nudge =
+  (courses: 1 | -1): Thunk =>
+  (dispatch, getState) => {
+    const nudgeOffset = selectRun(getState()).nudgeOffset + courses;
+    if (Math.abs(nudgeOffset) <= LIMITS.nudge) dispatch(editRun({ nudgeOffset }));
+  };
+
+export const removeStep =
+  (id: string): Thunk =>
+  (dispatch, getState) =>
+    dispatch(editRun({ removedStepIds: [...selectRun(getState()).removedStepIds, id] }));
+
+export const resetToOptimal = (): Thunk => (dispatch, getState) => {
+  if (hasEdits(selectRun(getState()))) dispatch(editRun({ nudgeOffset: 0, removedStepIds: [] }));
+};
+
+export const chooseLayout =
+  (layout: LayoutKind): Thunk =>
+  (dispatch, getState) => {
+    if (layout === selectRun(getState()).layout) return;
+    dispatch(editRun({ layout, removedStepIds: [] }));
+    dispatch(changeSettings({ lastLayout: layout }));
+  };
+
+export const chooseDatumMode =
+  (datumMode: DatumMode): Thunk =>
+  (dispatch, getState) => {
+    if (datumMode === selectRun(getState()).datumMode) return;
+    if (datumMode === 'site' || dispatch(permit({ feature: 'ffl' }))) dispatch(editRun({ datumMode }));
+  };
+
+/** Adds a mark or replaces it, with any other change that belongs in the same undo. */
+export const saveMark =
+  (mark: Mark, alongWith: Partial<Run> = {}): Thunk =>
+  (dispatch, getState) => {
+    const { marks: before } = selectRun(getState());
+    const isNew = !before.some(({ id }) => id === mark.id);
+    const corners = selectRows(getState()).filter(row => row.corner).length;
+    if (isNew && before.length + corners >= LIMITS.markedLengths) return void dispatch(announced(TOO_MANY_MARKS));
+    const marks = isNew ? [...before, mark] : before.map(other => (other.id === mark.id ? mark : other));
+    dispatch(editRun({ ...alongWith, marks }));
+  };
+
+export const deleteMark =
+  (id: string): Thunk =>
+  (dispatch, getState) =>
+    dispatch(editRun({ marks: selectRun(getState()).marks.filter(mark => mark.id !== id) }));
+
+/** Turns a warning's remedy into a Go deeper, and drops the edits that it replaces. */
+export const applyRemedy =
+  ({ cause, remedy }: Warning): Thunk =>
+  (dispatch, getState) => {
+    if (!remedy) return;
+    const { nudgeOffset, removedStepIds } = selectRun(getState());
+    const [from, to, value] = [remedy.from, remedy.to, remedy.level].map(formatMetres);
+    const mark: Mark = { id: newId(), kind: 'deeper', by: 'level', from, to, value, label: remedy.label ?? '' };
+    dispatch(
+      saveMark(mark, {
+        removedStepIds: removedStepIds.filter(id => chainageOfStep(id) < remedy.from || chainageOfStep(id) > remedy.to),
+        // A nudge up would lift the concrete back over the floor.
+        nudgeOffset: cause === 'aboveFfl' ? Math.min(nudgeOffset, 0) : nudgeOffset,
+      }),
+    );
+  };

@@ -1,0 +1,122 @@
+// What the user does in the points table.
+import { LIMITS } from '../../../config/limits';
+import { readRow, TOO_MANY_POINTS, type GroundRow } from '../../ground/resolve';
+import * as rowEdits from '../../ground/rowEdits';
+import type { Rows } from '../../ground/rowEdits';
+import { flipSign } from '../../model/numbers';
+import type { InputMode } from '../../model/records';
+import { formatMetres, type Mm } from '../../model/units';
+import { countOf, inMetres, signed } from '../../model/words';
+import { cellSummoned, fieldLeft, handEmptied, type Cell } from '../hand';
+import { selectGround, selectRows, selectRun } from '../selectors';
+import { announced } from '../session';
+import type { State, Thunk } from '../state';
+import { editRows } from './edit';
+
+export const indexOfRow = (state: State, rowId: string | undefined): number =>
+  selectRows(state).findIndex(row => row.id === rowId);
+
+/** A field can still report after an undo has taken its row away. */
+const editRow =
+  (rowId: string, change: (rows: Rows, index: number) => Rows, field?: string): Thunk =>
+  (dispatch, getState) => {
+    const index = indexOfRow(getState(), rowId);
+    if (index >= 0) dispatch(editRows(rows => change(rows, index), field && `${rowId}/${field}`));
+  };
+
+export const typeInCell = ({ rowId, field }: Cell, text: string): Thunk =>
+  editRow(rowId, (rows, index) => rowEdits.changeRow(rows, index, { [field]: text }), field);
+
+export const leaveCell =
+  ({ rowId, field }: Cell): Thunk =>
+  dispatch => {
+    dispatch(editRow(rowId, (rows, index) => rowEdits.understandField(rows, index, field), field));
+    dispatch(fieldLeft());
+  };
+
+/** A value that is still to be typed takes the keyboard. */
+const summonUnfinishedValue =
+  (rowId: string): Thunk =>
+  (dispatch, getState) => {
+    const { chainage, entry } = readRow(selectRows(getState())[indexOfRow(getState(), rowId)]);
+    if (chainage.ok && !entry.ok && entry.unfinished) dispatch(cellSummoned({ rowId, field: 'inputValue' }));
+  };
+
+export const flipRowSign =
+  (rowId: string): Thunk =>
+  dispatch => {
+    dispatch(
+      editRow(rowId, (rows, index) =>
+        rowEdits.changeRow(rows, index, { inputValue: flipSign(rows[index].inputValue) }),
+      ),
+    );
+    dispatch(summonUnfinishedValue(rowId));
+  };
+
+export const toggleCorner = (rowId: string): Thunk =>
+  editRow(rowId, (rows, index) => rowEdits.changeRow(rows, index, { corner: !rows[index].corner }));
+
+export const changeRowMode =
+  (rowId: string, mode: InputMode): Thunk =>
+  (dispatch, getState) => {
+    const index = indexOfRow(getState(), rowId);
+    const before = selectGround(getState()).resolved[index];
+    dispatch(editRow(rowId, rows => rowEdits.changeMode(rows, index, mode)));
+    const after = selectGround(getState()).resolved[index];
+    if (before && after && after.level !== before.level) {
+      const change = signed(formatMetres(after.level - before.level));
+      dispatch(announced(`Rounding moved point ${index + 1} by ${change} m, to ${inMetres(after.level)}.`));
+    }
+    dispatch(summonUnfinishedValue(rowId));
+  };
+
+export const insertPointAfter =
+  (rowId: string): Thunk =>
+  (dispatch, getState) => {
+    if (selectRows(getState()).length >= LIMITS.points) return void dispatch(announced(TOO_MANY_POINTS));
+    dispatch(editRow(rowId, rowEdits.insertRowAfter));
+    dispatch(cellSummoned({ rowId: selectRows(getState())[indexOfRow(getState(), rowId) + 1].id, field: 'chainage' }));
+  };
+
+/** Goes to the blank row at the end, adding one if there is none. */
+export const addPoint = (): Thunk => (dispatch, getState) => {
+  const rows = selectRows(getState());
+  const last = rows[rows.length - 1];
+  dispatch(readRow(last).blank ? cellSummoned({ rowId: last.id, field: 'chainage' }) : insertPointAfter(last.id));
+};
+
+export const deletePoint = (rowId: string): Thunk => editRow(rowId, rowEdits.deleteRow);
+
+export const moveToNextCell = (): Thunk => (dispatch, getState) => {
+  const { cell } = getState().hand;
+  const index = indexOfRow(getState(), cell?.rowId);
+  if (!cell || index < 0) return dispatch(addPoint());
+  // Understood first, so that "2%" in a level row makes the new row a grade too.
+  dispatch(leaveCell(cell));
+  const next = selectRows(getState())[index + 1];
+  if (cell.field === 'chainage') dispatch(cellSummoned({ rowId: cell.rowId, field: 'inputValue' }));
+  else dispatch(next ? cellSummoned({ rowId: next.id, field: 'chainage' }) : addPoint());
+};
+
+/** Goes to the first point at or past the chainage, or else to the last. */
+export const jumpToChainage =
+  (wanted: Mm): Thunk =>
+  (dispatch, getState) => {
+    const rows = selectRows(getState());
+    const found = rows.find(row => {
+      const { chainage } = readRow(row);
+      return chainage.ok && chainage.value >= wanted;
+    });
+    dispatch(cellSummoned({ rowId: (found ?? rows[rows.length - 1]).id, field: 'inputValue' }));
+  };
+
+export const importPoints =
+  (imported: readonly GroundRow[], way: 'replace' | 'append'): Thunk =>
+  (dispatch, getState) => {
+    const { id } = selectRun(getState());
+    dispatch(handEmptied());
+    dispatch(
+      editRows(rows => rowEdits.appendRows(way === 'append' ? rowEdits.withoutUnusedEnd(rows) : [], id, imported)),
+    );
+    dispatch(announced(`${countOf(imported.length, 'point')} imported.`));
+  };

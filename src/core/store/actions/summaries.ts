@@ -1,0 +1,51 @@
+import { sum } from 'd3-array';
+import { calculate } from '../../foundation/calculate';
+import { problemPlace, readJob } from '../../ground/readJob';
+import type { Rows } from '../../ground/rowEdits';
+import type { Run } from '../../model/records';
+import { finishInSlices, type Task } from '../../model/task';
+import { library, type RunFigures, type RunSummary } from '../library';
+import type { Thunk } from '../state';
+
+/** Runs are read and shown this many at a time, so that a large development fills in from the top. */
+const BATCH = 12;
+
+function* summarise(run: Run, rows: Rows): Task<RunSummary> {
+  const { job, problem } = readJob(run, rows);
+  if (!job) return { problem: `check ${problemPlace(problem)}` };
+  const { length, steps, volumeNet, volumeGross, warnings } = yield* calculate(job, run.layout, run);
+  return { length, steps: steps.length, volumeNet, volumeGross, warnings: warnings.length };
+}
+
+function* summariseEach(runs: Run[], rows: Rows[]): Task<Record<string, RunSummary>> {
+  const summaries: Record<string, RunSummary> = {};
+  for (const [index, run] of runs.entries()) summaries[run.id] = yield* summarise(run, rows[index]);
+  return summaries;
+}
+
+/** Calculates those of the runs that have no summary, for as long as `isWanted` holds. */
+export const summariseRuns =
+  (runs: readonly Run[], isWanted: () => boolean): Thunk<Promise<void>> =>
+  async (dispatch, getState, { saver }) => {
+    const missing = runs.filter(run => !getState().library.summaries[run.id]);
+    for (let first = 0; first < missing.length; first += BATCH) {
+      const batch = missing.slice(first, first + BATCH);
+      const rows = await Promise.all(batch.map(run => saver.loadRows(run.id)));
+      const summaries = await finishInSlices(summariseEach(batch, rows), isWanted);
+      if (!summaries) return;
+      dispatch(library.actions.runsSummarised(summaries));
+    }
+  };
+
+export function totalOf(summaries: readonly (RunSummary | undefined)[]) {
+  const figures = summaries.filter((summary): summary is RunFigures => summary !== undefined && 'length' in summary);
+  const pending = summaries.filter(summary => summary === undefined).length;
+  return {
+    length: sum(figures, run => run.length),
+    steps: sum(figures, run => run.steps),
+    volumeNet: sum(figures, run => run.volumeNet),
+    volumeGross: sum(figures, run => run.volumeGross),
+    pending,
+    leftOut: summaries.length - figures.length - pending,
+  };
+}

@@ -1,0 +1,49 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import { LAYOUT_KINDS } from '../../config/rules';
+import { calculate } from '../foundation/calculate';
+import { canBuild } from '../ground/parameters';
+import type { Job } from '../model/job';
+import type { LayoutKind } from '../model/records';
+import { finishInSlices, pause, runSlice } from '../model/task';
+import { selectJob, selectLayoutKind } from './selectors';
+import { layoutSolved, solvingBegan, solvingFailed, solvingProgressed } from './solved';
+import type { State } from './state';
+
+/** Up to this many points, the first slice runs with the keystroke, so that the chart is redrawn once and whole. */
+const SHORT_RUN = 200;
+/** Work that the next keystroke would throw away waits this long (ms). */
+const TYPING_PAUSE = 200;
+
+/** Gives a function to call after each change. It solves the chosen layout, then the others, until the input changes. */
+export function createAutosolver(dispatch: Dispatch, getState: () => State): () => void {
+  let wanted: { job: Job | null; kind: LayoutKind } | null = null;
+
+  async function solveInTurn(job: Job, chosen: LayoutKind, isWanted: () => boolean): Promise<void> {
+    if (getState().solved.job !== job) dispatch(solvingBegan(job));
+    const showProgress = (progress: number) => {
+      const percent = Math.floor(progress * 100);
+      if (percent !== getState().solved.progress) dispatch(solvingProgressed(percent));
+    };
+    for (const kind of new Set([chosen, ...LAYOUT_KINDS])) {
+      if (getState().solved.results[kind] || !canBuild(kind, job.maxStep)) continue;
+      const task = calculate(job, kind);
+      const first = kind === chosen && job.points.length <= SHORT_RUN ? runSlice(task) : null;
+      if (!first) await pause(TYPING_PAUSE);
+      const result = first?.done
+        ? first.value
+        : await finishInSlices(task, isWanted, kind === chosen ? showProgress : undefined);
+      if (!result || !isWanted()) return;
+      dispatch(layoutSolved(result));
+    }
+  }
+
+  return () => {
+    const state = getState();
+    if (!state.draft.present) return;
+    const request = { job: selectJob(state), kind: selectLayoutKind(state) };
+    if (request.job === wanted?.job && request.kind === wanted.kind) return;
+    wanted = request;
+    if (!request.job) return;
+    solveInTurn(request.job, request.kind, () => wanted === request).catch(fault => dispatch(solvingFailed(fault)));
+  };
+}

@@ -1,0 +1,29 @@
+// The open run, with its one undo history.
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import undoable, { ActionCreators } from 'redux-undo';
+import type { Rows } from '../ground/rowEdits';
+import type { Run } from '../model/records';
+
+export interface Draft {
+  run: Run;
+  rows: Rows;
+}
+
+const UNDO_LIMIT = 200;
+
+export const draftOpened = createAction<Draft>('draft/opened');
+/** Edits that follow each other with the same `typing` key are undone as one. */
+export const draftEdited = createAction<{ draft: Draft; typing?: string }>('draft/edited');
+export const { undo, redo } = ActionCreators;
+
+// A plain reducer, because a slice would walk and freeze 20,000 rows on every keystroke.
+const replaceDraft = (draft: Draft | null = null, action: UnknownAction): Draft | null =>
+  draftEdited.match(action) ? action.payload.draft : draft;
+
+const withHistory = undoable(replaceDraft, {
+  limit: UNDO_LIMIT,
+  groupBy: action => (draftEdited.match(action) && action.payload.typing) || null,
+});
+
+export const draftReducer: typeof withHistory = (history, action) =>
+  withHistory(draftOpened.match(action) ? { past: [], present: action.payload, future: [] } : history, action);

@@ -1,0 +1,34 @@
+// The field of the points table that the user has in hand.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RowField } from '../ground/resolve';
+import { draftOpened } from './draft';
+
+export interface Cell {
+  rowId: string;
+  field: RowField;
+}
+
+interface Hand {
+  /** It stays after the field is left, so that Next knows where to go from. */
+  cell: Cell | null;
+  /** The cell should take the keyboard as soon as it is on screen. */
+  summoned: boolean;
+  /** Counts the fields left, so that each visit to a field is one entry in the undo history. */
+  visit: number;
+}
+
+const empty: Hand = { cell: null, summoned: false, visit: 0 };
+
+export const hand = createSlice({
+  name: 'hand',
+  initialState: empty,
+  reducers: {
+    cellSummoned: (state, { payload }: PayloadAction<Cell>) => ({ ...state, cell: payload, summoned: true }),
+    cellEntered: (state, { payload }: PayloadAction<Cell>) => ({ ...state, cell: payload, summoned: false }),
+    handEmptied: state => ({ ...empty, visit: state.visit }),
+    fieldLeft: state => ({ ...state, visit: state.visit + 1 }),
+  },
+  extraReducers: builder => builder.addCase(draftOpened, () => empty),
+});
+
+export const { cellSummoned, cellEntered, handEmptied, fieldLeft } = hand.actions;

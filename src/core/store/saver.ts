@@ -1,0 +1,92 @@
+import type { Rows } from '../ground/rowEdits';
+import type { Project, Report, Run, Settings } from '../model/records';
+import type { Services } from '../services';
+import type { PointChanges } from '../storage/repositories';
+import type { Draft } from './draft';
+import { Outbox } from './outbox';
+
+/** Rows are immutable, so whatever is the same object is unchanged. */
+function changesBetween(stored: Rows, rows: Rows): PointChanges {
+  const shorter = Math.min(stored.length, rows.length);
+  let head = 0;
+  while (head < shorter && stored[head] === rows[head]) head++;
+  let tail = 0;
+  while (tail < shorter - head && stored[stored.length - 1 - tail] === rows[rows.length - 1 - tail]) tail++;
+
+  const gone = new Map(stored.slice(head, stored.length - tail).map(row => [row.id, row]));
+  const saved = rows.slice(head, rows.length - tail).filter(row => {
+    const changed = gone.get(row.id) !== row;
+    gone.delete(row.id);
+    return changed;
+  });
+  return { saved, removedIds: [...gone.keys()] };
+}
+
+const pathOf = ({ projectId, id }: Run) => `${projectId}/${id}`;
+
+/** Keeps storage in step with memory. Nothing that it is given is lost when a write fails. */
+export class Saver {
+  private outbox: Outbox;
+  /** The runs whose latest rows storage does not have yet. */
+  private unsaved = new Map<string, { stored: Rows; latest: Rows }>();
+
+  constructor(
+    private services: Services,
+    onSettled: (failed: boolean) => void,
+  ) {
+    this.outbox = new Outbox(onSettled);
+  }
+
+  flush(): Promise<void> {
+    return this.outbox.flush();
+  }
+
+  async loadRows(runId: string): Promise<Rows> {
+    return this.unsaved.get(runId)?.latest ?? this.services.points.list(runId);
+  }
+
+  saveSettings(settings: Settings): void {
+    this.outbox.add('settings', () => this.services.settings.save(settings));
+  }
+
+  saveProject(project: Project): void {
+    this.outbox.add(project.id, () => this.services.projects.save(project));
+  }
+
+  /** Writes the difference from the last successful save, so undo and retry are ordinary saves. */
+  saveRun({ run, rows }: Draft, rowsBefore: Rows): void {
+    const entry = this.unsaved.get(run.id) ?? { stored: rowsBefore, latest: rows };
+    entry.latest = rows;
+    this.unsaved.set(run.id, entry);
+    this.outbox.add(pathOf(run), async () => {
+      await this.services.runs.save(run, changesBetween(entry.stored, rows));
+      entry.stored = rows;
+      if (entry.latest === rows) this.unsaved.delete(run.id);
+    });
+  }
+
+  saveReport(run: Run, report: Report): void {
+    this.outbox.add(`${pathOf(run)}/${report.id}`, () => this.services.reports.save(report));
+  }
+
+  removeProject(id: string, reports: readonly Report[]): void {
+    this.remove(id, reports, () => this.services.projects.remove(id));
+  }
+
+  removeRun(run: Run, reports: readonly Report[]): void {
+    this.remove(pathOf(run), reports, () => this.services.runs.remove(run.id));
+  }
+
+  removeReport(run: Run, report: Report): void {
+    this.remove(`${pathOf(run)}/${report.id}`, [report], () => this.services.reports.remove(report.id));
+  }
+
+  /** The records go before their files, so that no record is left pointing at nothing. */
+  private remove(path: string, reports: readonly Report[], removeRecords: () => Promise<void>): void {
+    this.outbox.addRemoval(path, async () => {
+      await removeRecords();
+      for (const { id, fileUri } of reports)
+        this.outbox.add(`file/${id}`, () => this.services.reportFiles.remove(fileUri));
+    });
+  }
+}

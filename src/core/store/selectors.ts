@@ -1,0 +1,84 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { withEdits } from '../foundation/calculate';
+import { canBuild } from '../ground/parameters';
+import { readJob } from '../ground/readJob';
+import { resolveGround } from '../ground/resolve';
+import type { Draft } from './draft';
+import type { State } from './state';
+
+// Only the latest value is kept. The default cache would hold a whole result for every entry in the undo history.
+const derive = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize }).withTypes<State>();
+
+const sameValues = <Value extends object>(a: Value, b: Value): boolean => {
+  const [first, second] = [Object.values(a), Object.values(b)];
+  return first.length === second.length && first.every((value, index) => value === second[index]);
+};
+const keepIfSame = { memoizeOptions: { resultEqualityCheck: sameValues } };
+
+/** Only the screens of an open run ask for it. */
+export const selectDraft = (state: State): Draft => state.draft.present!;
+export const selectRun = (state: State) => selectDraft(state).run;
+export const selectRows = (state: State) => selectDraft(state).rows;
+export const selectCanUndo = (state: State) => state.draft.past.length > 0;
+export const selectCanRedo = (state: State) => state.draft.future.length > 0;
+
+export const selectProject = (state: State, id: string) => state.library.projects.find(project => project.id === id);
+/** The worked example belongs to no project. */
+export const selectOpenProject = (state: State) => selectProject(state, selectRun(state).projectId);
+
+export const selectRowIds = derive([selectRows], rows => rows.map(row => row.id), {
+  memoizeOptions: {
+    resultEqualityCheck: (a: string[], b: string[]) => a.length === b.length && a.every((id, index) => id === b[index]),
+  },
+});
+export const selectGround = derive([selectRows], resolveGround);
+
+/** Leaves out all that the solver does not read, so that a nudge or a new name keeps the same job. */
+const selectJobInput = derive(
+  [selectRun],
+  ({ datumMode, datumLevel, minDepth, thickness, width, wastagePct, maxStep, closed, marks }) => ({
+    datumMode,
+    datumLevel,
+    minDepth,
+    thickness,
+    width,
+    wastagePct,
+    maxStep,
+    closed,
+    marks,
+  }),
+  keepIfSame,
+);
+
+const selectReadingForAnyLayout = derive([selectJobInput, selectRows, selectGround], (input, rows, ground) =>
+  readJob({ ...input, layout: 'follow' }, rows, ground),
+);
+
+export const selectLayoutKind = (state: State) => selectRun(state).layout;
+
+const selectJobReading = derive(
+  [selectReadingForAnyLayout, selectLayoutKind, selectJobInput, selectRows, selectGround],
+  (reading, layout, input, rows, ground) =>
+    reading.job && canBuild(layout, reading.job.maxStep) ? reading : readJob({ ...input, layout }, rows, ground),
+);
+
+export const selectJob = (state: State) => selectJobReading(state).job;
+export const selectProblem = (state: State) => selectJobReading(state).problem;
+
+const NONE_SOLVED: State['solved']['results'] = {};
+
+/** Never those of older input. */
+export const selectOptimalResults = (state: State) =>
+  state.solved.job === selectJob(state) ? state.solved.results : NONE_SOLVED;
+
+export const selectEdits = derive(
+  [selectRun],
+  ({ nudgeOffset, removedStepIds }) => ({ nudgeOffset, removedStepIds }),
+  keepIfSame,
+);
+
+/** Null while the input is invalid, or is still being solved. */
+export const selectResult = derive(
+  [state => selectOptimalResults(state)[selectLayoutKind(state)], selectEdits],
+  (optimal, edits) => (optimal ? withEdits(optimal, edits) : null),
+);

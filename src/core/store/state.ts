@@ -1,0 +1,25 @@
+import { combineReducers, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { Services } from '../services';
+import { draftReducer } from './draft';
+import { hand } from './hand';
+import { library } from './library';
+import type { Saver } from './saver';
+import { session } from './session';
+import { solvedReducer } from './solved';
+
+export const rootReducer = combineReducers({
+  session: session.reducer,
+  library: library.reducer,
+  draft: draftReducer,
+  hand: hand.reducer,
+  solved: solvedReducer,
+});
+
+export type State = ReturnType<typeof rootReducer>;
+
+export interface Context {
+  services: Services;
+  saver: Saver;
+}
+
+export type Thunk<Outcome = void> = ThunkAction<Outcome, State, Context, UnknownAction>;

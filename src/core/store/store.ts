@@ -1,0 +1,65 @@
+import { configureStore, type Middleware } from '@reduxjs/toolkit';
+import { now } from '../model/identity';
+import type { Services } from '../services';
+import { createAutosolver } from './autosolve';
+import { draftOpened } from './draft';
+import { library } from './library';
+import { Saver } from './saver';
+import { selectOpenProject } from './selectors';
+import { premiumChecked, savingSettled, settingsChanged } from './session';
+import { rootReducer, type Context, type State } from './state';
+
+/** Whatever changes the open run, undo included, is saved and solved. */
+const followDraft =
+  (saver: Saver): Middleware<object, State> =>
+  ({ dispatch, getState }) => {
+    const autosolve = createAutosolver(dispatch, getState);
+    return next => action => {
+      const before = getState().draft.present;
+      const outcome = next(action);
+      const after = getState().draft.present;
+      if (!after || after === before) return outcome;
+      if (before && !draftOpened.match(action) && selectOpenProject(getState())) {
+        const run = { ...after.run, updatedAt: now() };
+        saver.saveRun({ run, rows: after.rows }, before.rows);
+        dispatch(library.actions.runChanged(run));
+      }
+      autosolve();
+      return outcome;
+    };
+  };
+
+function createStore(services: Services) {
+  const saver: Saver = new Saver(services, failed => store.dispatch(savingSettled({ failed })));
+  const extraArgument: Context = { services, saver };
+  const store = configureStore({
+    reducer: rootReducer,
+    devTools: false,
+    // The development checks walk the whole state on every action, which a long survey cannot afford.
+    middleware: defaults =>
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
+        followDraft(saver),
+      ),
+  });
+  return store;
+}
+
+export type Store = ReturnType<typeof createStore>;
+
+export async function openStore(services: Services): Promise<Store> {
+  const store = createStore(services);
+  const [projects, settings, entitlement] = await Promise.all([
+    services.projects.list(),
+    services.settings.load(),
+    services.entitlement.load(),
+  ]);
+  store.dispatch(library.actions.projectsLoaded(projects));
+  store.dispatch(settingsChanged(settings));
+  store.dispatch(premiumChecked(entitlement?.premium ?? false));
+  // The app never waits for the store. If the check fails, the cached entitlement stands.
+  services.billing.isPremium().then(
+    premium => store.dispatch(premiumChecked(premium)),
+    () => undefined,
+  );
+  return store;
+}
