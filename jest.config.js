@@ -6,7 +6,7 @@ module.exports = {
   // These ship as ES modules only.
   transformIgnorePatterns: ['node_modules/(?!@exodus|d3-array|internmap)'],
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         configFile: false,
