@@ -1,9 +1,9 @@
 // The tables of a result, in words and figures. The screen, the report and the command line all print these.
 import { bisector } from 'd3-array';
-import type { Corner, Job, Span } from '../model/job';
+import type { Corner, GoDeeper, Job, KeepClear, Span } from '../model/job';
 import { formatMetres, formatVolume, type Mm } from '../model/units';
 import { countOf, formatCount, inMetres } from '../model/words';
-import { coursingTo, endDepths, safeSide, staffReading } from './settingOut';
+import { coursingTo, depthBelowMark, endDepths, safeSide, staffReading } from './settingOut';
 import type { Result } from './types';
 
 export const datumName = ({ datumMode }: Pick<Job, 'datumMode'>): string => (datumMode === 'ffl' ? 'FFL' : 'datum');
@@ -73,7 +73,17 @@ export function courseRow({ job, tops }: Result, index: number) {
   };
 }
 
-const inCubicMetres = (volume: number) => `${formatVolume(volume)} m³`;
+/** Digging below a neighbouring foundation needs an engineer, so a Go deeper says how far past its level the trench went. */
+export function describeMark(result: Result, mark: GoDeeper | KeepClear): string {
+  if (!('level' in mark)) return 'No step or overlap here.';
+  const asked = `Bottom at ${inMetres(mark.level)} or lower.`;
+  const below = depthBelowMark(result, mark);
+  if (below === null) return `${asked} It is outside the run.`;
+  if (below < 0) return `${asked} The trench is ${inMetres(-below)} short of it.`;
+  return below === 0 ? `${asked} The trench goes no lower.` : `${asked} The trench goes ${inMetres(below)} below that.`;
+}
+
+export const inCubicMetres = (volume: number) => `${formatVolume(volume)} m³`;
 
 /** Name and value: the four main figures, then the details. */
 export function summaryRows(result: Result): [string, string][] {

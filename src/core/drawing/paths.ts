@@ -1,0 +1,74 @@
+// SVG path data, in pixels.
+
+const xy = (x: number, y: number): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+
+export const line = (x0: number, y0: number, x1: number, y1: number): string => `M${xy(x0, y0)}L${xy(x1, y1)}`;
+
+export const rectangle = (x0: number, y0: number, x1: number, y1: number): string =>
+  `${line(x0, y0, x1, y0)}L${xy(x1, y1)}L${xy(x0, y1)}Z`;
+
+export const dot = (x: number, y: number, radius: number): string =>
+  `M${xy(x - radius, y)}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+
+/** A triangle with its tip at (x, y). A positive length hangs below the tip. */
+export const pointer = (x: number, y: number, length: number): string =>
+  `${line(x, y, x + length * 0.55, y + length)}L${xy(x - length * 0.55, y + length)}Z`;
+
+/** A line from left to right. Of the vertices in one column of pixels it keeps only the highest and the lowest. */
+export class Trace {
+  private vertices: string[] = [];
+  private column = NaN;
+  private highX = 0;
+  private highY = 0;
+  private lowX = 0;
+  private lowY = 0;
+  private highIsLast = false;
+
+  add(x: number, y: number): void {
+    const column = Math.floor(x);
+    if (column !== this.column) {
+      this.closeColumn();
+      this.column = column;
+      this.highX = this.lowX = x;
+      this.highY = this.lowY = y;
+    } else if (y < this.highY) {
+      this.highX = x;
+      this.highY = y;
+      this.highIsLast = true;
+    } else if (y > this.lowY) {
+      this.lowX = x;
+      this.lowY = y;
+      this.highIsLast = false;
+    }
+  }
+
+  private closeColumn(): void {
+    if (Number.isNaN(this.column)) return;
+    const high = xy(this.highX, this.highY);
+    if (this.lowY - this.highY < 0.25) this.vertices.push(high);
+    else if (this.highIsLast) this.vertices.push(xy(this.lowX, this.lowY), high);
+    else this.vertices.push(high, xy(this.lowX, this.lowY));
+  }
+
+  end(): string[] {
+    this.closeColumn();
+    return this.vertices;
+  }
+}
+
+export const polyline = (vertices: readonly string[]): string => `M${vertices.join('L')}`;
+
+/** The area between two lines that both run from left to right. */
+export const between = (upper: readonly string[], lower: readonly string[]): string =>
+  `${polyline(upper)}L${[...lower].reverse().join('L')}Z`;
+
+/** The first item, then each that lies at least `gap` pixels past the last one kept. */
+export function thinOut<Item>(items: readonly Item[], xOfItem: (item: Item) => number, gap: number): Item[] {
+  let free = -Infinity;
+  return items.filter(item => {
+    const x = xOfItem(item);
+    if (x < free) return false;
+    free = x + gap;
+    return true;
+  });
+}

@@ -1,0 +1,56 @@
+// What there is to draw, and how much room it needs.
+import { treadsOver } from '../foundation/lookup';
+import type { Result } from '../foundation/types';
+import { clipTo, extentOf, groundOver, highestOf, lowestOf } from '../ground/line';
+import type { Point, Span } from '../model/job';
+import type { Mm } from '../model/units';
+import { formatVolume } from '../model/units';
+import { countOf, inMetres } from '../model/words';
+import { stageFor, type Band, type Margins, type Size, type Stage } from './camera';
+
+/** The ground alone, while the layout is still being solved. */
+export interface Profile {
+  points: readonly Point[];
+  result: Result | null;
+}
+
+export const MARGINS: Margins = { side: 10, above: 34, below: 34 };
+export const COMPACT_MARGINS: Margins = { side: 10, above: 8, below: 8 };
+
+/** Room left for the trench before there is one. */
+const USUAL_DEPTH = 1100;
+/** A datum further than this from the profile is pinned to the edge, so that it does not flatten the drawing. */
+const NEAR_DATUM = 1000;
+
+/** The levels that the ground and the concrete reach over a span. */
+export function bandOver({ points, result }: Profile, wanted: Span): Band {
+  const span = clipTo(extentOf(points), wanted) ?? extentOf(points);
+  const ground = groundOver(points, span);
+  const band = { low: lowestOf(ground).level - (result ? 0 : USUAL_DEPTH), high: highestOf(ground).level };
+  for (const { bottomLevel, topLevel } of result ? treadsOver(result.segments, span) : []) {
+    band.low = Math.min(band.low, bottomLevel);
+    band.high = Math.max(band.high, topLevel);
+  }
+  return band;
+}
+
+/** The band to fit: the profile's, and the datum if it is near. */
+export function framingOf(profile: Profile, span: Span = extentOf(profile.points)): Band {
+  const { low, high } = bandOver(profile, span);
+  const datum: Mm = profile.result?.job.datum ?? high;
+  const isNear = datum > low - NEAR_DATUM && datum < high + NEAR_DATUM;
+  return isNear ? { low: Math.min(low, datum), high: Math.max(high, datum) } : { low, high };
+}
+
+export function stageOf(profile: Profile, size: Size, margins: Margins, span: Span = extentOf(profile.points)): Stage {
+  const trenchDepth = (profile.result?.job.minDepth ?? USUAL_DEPTH) + NEAR_DATUM;
+  return stageFor(size, span, framingOf(profile, span), margins, trenchDepth);
+}
+
+/** The chart in words, for screen readers. */
+export function describeProfile({ points, result }: Profile): string {
+  const { from, to } = extentOf(points);
+  const ground = `Long section, ${inMetres(to - from)} long. Ground from ${inMetres(points[0].level)} to ${inMetres(points[points.length - 1].level)}.`;
+  if (!result) return ground;
+  return `${ground} ${countOf(result.steps.length, 'step')}, ${formatVolume(result.volumeNet)} cubic metres of concrete.`;
+}

@@ -1,0 +1,53 @@
+// What the user is pointing at.
+import { least } from 'd3-array';
+import { TOUCH } from '../../config/theme';
+import { stepsOver } from '../foundation/lookup';
+import { spotAt } from '../foundation/settingOut';
+import type { Result } from '../foundation/types';
+import { extentOf } from '../ground/line';
+import type { Point } from '../model/job';
+import type { Mm } from '../model/units';
+import { markerTip } from './annotations';
+import { chainageAt, xOf, yOf, type Camera, type Size } from './camera';
+import { dot, line, pointer } from './paths';
+import { Sheet, type Layer } from './shapes';
+
+/** A step is held by its chainage, so that it survives a nudge. */
+export interface Selection {
+  kind: 'step' | 'spot';
+  chainage: Mm;
+}
+
+/** The nearest chainage on the run, as round as a pixel allows. */
+export function spotUnder({ job }: Result, camera: Camera, x: number): Selection {
+  const grain = 10 ** Math.max(0, Math.ceil(Math.log10(0.25 / camera.xScale)));
+  const { from, to } = extentOf(job.points);
+  return { kind: 'spot', chainage: Math.max(from, Math.min(to, Math.round(chainageAt(camera, x) / grain) * grain)) };
+}
+
+/** A tap within a thumb of a marker takes its step. Any other reads the ground there. */
+export function selectionUnder(result: Result, camera: Camera, x: number, y: number): Selection {
+  const reach = TOUCH / 2;
+  const near = stepsOver(result.steps, { from: chainageAt(camera, x - reach), to: chainageAt(camera, x + reach) });
+  const touched = near.filter(step => Math.abs(markerTip(camera, step).y + 6 - y) <= reach + 4);
+  const step = least(touched, ({ chainage }) => Math.abs(xOf(camera, chainage) - x));
+  return step ? { kind: 'step', chainage: step.chainage } : spotUnder(result, camera, x);
+}
+
+/** An upright line through a point of the ground. */
+export function drawCursor({ chainage, level }: Point, camera: Camera, plot: Size): Sheet {
+  const sheet = new Sheet(plot);
+  const x = xOf(camera, chainage);
+  sheet.draw('cursor', line(x, 0, x, plot.height));
+  sheet.draw('cursorDots', dot(x, yOf(camera, level), 5));
+  return sheet;
+}
+
+export function drawSelection(result: Result, { kind, chainage }: Selection, camera: Camera, plot: Size): Layer {
+  const spot = spotAt(result, chainage);
+  if (!spot) return new Sheet(plot);
+  const sheet = drawCursor({ chainage, level: spot.ground }, camera, plot);
+  const [x, y] = [xOf(camera, chainage), yOf(camera, spot.bottom)];
+  sheet.draw('cursorDots', kind === 'step' ? pointer(x, y - 2, 15) : dot(x, y, 5));
+  return sheet;
+}
