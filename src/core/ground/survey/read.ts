@@ -58,7 +58,7 @@ function readProfile(
   });
   if (cells.length > LIMITS.points) return tooMany(before.length + cells.length);
 
-  const shots = readShots(cells, units, choices, notes);
+  const shots = readShots(cells, table.separator, units, choices, notes);
   if (isObstacle(shots)) return shots;
   const end = resolveGround(before)
     .resolved.filter(point => point !== null)
@@ -79,7 +79,8 @@ function readProfile(
 function noteColumns({ columns: all }: SurveyTable, columns: SurveyColumns): string[] {
   if (!('chainage' in columns)) return [];
   const [along, value] = [all[columns.chainage], all[columns.value]];
-  if (along.role === 'chainage' && value.role === columns.mode) return [];
+  const isBarePair = all.length === 2 && !along.heading && !value.heading;
+  if (isBarePair || (along.role === 'chainage' && value.role === columns.mode)) return [];
   return [`The chainage is taken from ${nameOf(along)} and the ${columns.mode} from ${nameOf(value)}.`];
 }
 

@@ -44,6 +44,10 @@ function sampleLines(text: string): string[] {
   return lines;
 }
 
+/** Between commas, "5 101" is less likely a thousands space than the middle of "0,5 101,25". */
+const isBroken = (cell: string, separator: Separator): boolean =>
+  /\d/.test(cell) && (!isFigure(cell) || (separator === ',' && /\d \d/.test(cell)));
+
 /**
  * The separator that gives the most rows of two figures, and then breaks the fewest figures. Papa Parse's own guess
  * counts cells alone, so decimal commas and titles mislead it.
@@ -55,7 +59,7 @@ export function findSeparator(text: string): Separator {
     return {
       separator,
       points: rows.filter(cells => countFigures(cells) >= 2).length,
-      broken: rows.flat().filter(cell => /\d/.test(cell) && !isFigure(cell)).length,
+      broken: rows.flat().filter(cell => isBroken(cell, separator)).length,
     };
   });
   return least(trials, (a, b) => b.points - a.points || a.broken - b.broken)!.separator;

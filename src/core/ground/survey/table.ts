@@ -8,9 +8,12 @@ import { findSeparator, splitRows } from './split';
 import type { Column, FileRow, LeftOut, Separator, SurveyTable } from './types';
 import { unitOfHeading, unitOfRemarks } from './units';
 
-/** "#REF!" and "# of point" start with the mark too, but the first is a broken figure and the second a heading. */
-const isComment = ({ cells: [first] }: FileRow): boolean =>
-  /^(?:#|\/\/|```|;|!|\*|%)/.test(first) && !isMissingFigure(first) && !/^#{3,}$/.test(first);
+/** A spreadsheet's "#REF!" is a broken figure, not a comment. */
+const isComment = ({ cells: [first] }: FileRow): boolean => /^(?:#|\/\/)/.test(first) && !isMissingFigure(first);
+
+/** Split at its spaces, a title such as "Chainage and level of the wall" would pass for headings. */
+const isSentence = ({ cells }: FileRow): boolean =>
+  cells.some(cell => /^(?:and|of|for|the|in|with|along|against|vs?\.?)$/.test(cell));
 
 const isText = ({ cells }: FileRow): boolean => !cells.some(cell => beginsAsFigure(cell) || isMissingFigure(cell));
 const isPoint = (row: FileRow): boolean => !isComment(row) && countFigures(row.cells) >= 2;
@@ -25,7 +28,7 @@ function findKnownHeader(rows: readonly FileRow[]): number {
   for (const [index, row] of rows.entries()) {
     if (isPoint(row) && (header >= 0 || filled(row).every(isFigure))) break;
     const outranks = header < 0 || !isComment(row) || isComment(rows[header]);
-    if (outranks && countFigures(row.cells) === 0 && namesProfile(row.cells)) header = index;
+    if (outranks && countFigures(row.cells) === 0 && !isSentence(row) && namesProfile(row.cells)) header = index;
   }
   return header;
 }
@@ -36,7 +39,7 @@ function isBrokenPoint(row: FileRow, next: FileRow): boolean {
   const [first] = row.cells;
   const figures = row.cells.filter(isFigure);
   if (figures.length === 0) return row.cells.filter(beginsAsFigure).length >= 2;
-  const labelled = /^[a-z]{3}/i.test(first) && !isFigure(first) && !isMissingFigure(first);
+  const labelled = /^[a-z]{3}\D*$/i.test(first) && !isMissingFigure(first);
   return !labelled || (!first.endsWith(':') && figures.some(figure => /[.,]/.test(figure)));
 }
 
@@ -46,6 +49,9 @@ const isUnitsRow = (row: FileRow): boolean =>
   filled(row).every(cell => cell.length <= 12) &&
   row.cells.some(unitOfHeading);
 
+const mayHead = (row: FileRow | undefined): boolean =>
+  row !== undefined && filled(row).length > 1 && countFigures(row.cells) === 0 && !isComment(row) && !isSentence(row);
+
 /** The index of the row of headings, or -1, and of the first row that may be a point. */
 function locate(rows: readonly FileRow[]): { header: number; start: number } {
   let header = findKnownHeader(rows);
@@ -53,8 +59,6 @@ function locate(rows: readonly FileRow[]): { header: number; start: number } {
     let start = rows.findIndex(isPoint);
     if (start < 0) return { header, start: rows.length };
     while (start > 0 && isBrokenPoint(rows[start - 1], rows[start])) start--;
-    const mayHead = (row?: FileRow) =>
-      row && countFigures(row.cells) === 0 && !isComment(row) && filled(row).length > 1;
     if (!mayHead(rows[start - 1])) return { header, start };
     header = isUnitsRow(rows[start - 1]) && mayHead(rows[start - 2]) ? start - 2 : start - 1;
   }
@@ -102,7 +106,7 @@ function reasonToPassOver(row: FileRow, header: FileRow | null): string | null {
   if (!isText(row)) return null;
   if (header && row.cells.join().toLowerCase() === header.cells.join().toLowerCase()) return 'The headings again';
   // Other headings start another table, which must not be read by the first one's columns.
-  return filled(row).length > 1 && namesProfile(row.cells) ? null : 'Text, with no figures';
+  return mayHead(row) && namesProfile(row.cells) ? null : 'Text, with no figures';
 }
 
 /** The costly step, done once for a file or a paste. */

@@ -1,19 +1,21 @@
 // Whether 1,234 is a little over one or over a thousand, judged by the other figures in the file.
 import { quote } from '../../model/numbers';
 import type { PointCells } from './cells';
+import { isFigure } from './figures';
 import { rowObstacle } from './obstacle';
-import type { Obstacle, SurveyChoices } from './types';
+import type { Obstacle, Separator, SurveyChoices } from './types';
 
 type Mark = ',' | '.';
 
 /** The figure ends the cell, so that "Ch 1,234" and "1 in 1,000" count too. */
 const EITHER_WAY = /(?:^|[^\d.,+]|^\+)([1-9]\d{0,2})([.,])(\d{3}) ?m?$/;
-const GROUPED = /\d([.,])\d{3}[.,]\d/;
+const GROUPED = /\d([.,])\d{3}(?!\1)[.,]\d/;
+const SAME_MARK_TWICE = /([.,])\d+\1/;
 const LAST_MARK = /([.,])\d+[^.,\d]*$/;
 
 interface Evidence {
-  decimal: Set<string>;
-  thousands: Set<string>;
+  decimal: Set<Mark>;
+  thousands: Set<Mark>;
   /** The first figure that could be read either way, for each mark. */
   doubts: Map<Mark, { line: number; cell: string }>;
 }
@@ -26,11 +28,11 @@ function gather(
   const evidence: Evidence = { decimal: new Set(), thousands: new Set(), doubts: new Map() };
   for (const point of points) {
     const cell = cellOf(point);
-    const mark = LAST_MARK.exec(cell)?.[1] as Mark | undefined;
+    const mark = isFigure(cell) ? (LAST_MARK.exec(cell)?.[1] as Mark | undefined) : undefined;
     if (!mark) continue;
-    const grouping = GROUPED.exec(cell)?.[1];
+    const grouping = GROUPED.exec(cell)?.[1] as Mark | undefined;
     if (grouping) evidence.thousands.add(grouping);
-    if (grouping === mark) continue;
+    else if (SAME_MARK_TWICE.test(cell)) continue;
     if (isSmall?.(point) || !EITHER_WAY.test(cell)) evidence.decimal.add(mark);
     else if (!evidence.doubts.has(mark)) evidence.doubts.set(mark, { line: point.row.line, cell });
   }
@@ -56,6 +58,7 @@ export interface ThousandsMarks {
 
 export function settleThousands(
   points: readonly PointCells[],
+  separator: Separator,
   levelsInMetres: boolean,
   { thousandsMark }: SurveyChoices,
 ): ThousandsMarks | Obstacle {
@@ -67,15 +70,18 @@ export function settleThousands(
     gather(points, point => point.value, isSmall),
   ];
   const decimalAnywhere = (mark: Mark) => columns.some(({ decimal }) => decimal.has(mark));
-  // A point is a decimal point unless the file has decimal commas. A comma has to be shown to be one.
-  const isDecimal = { '.': !decimalAnywhere(','), ',': decimalAnywhere(',') && !decimalAnywhere('.') };
+  // A comma must be shown to be the decimal mark. A point need not, except among the semicolons of decimal-comma lands.
+  const isDecimal = {
+    '.': !decimalAnywhere(',') && (separator !== ';' || decimalAnywhere('.')),
+    ',': decimalAnywhere(',') && !decimalAnywhere('.'),
+  };
 
   const marks: (Mark | null)[] = [];
   for (const { decimal, thousands, doubts } of columns) {
-    let dropped = [...thousands][0] as Mark | undefined;
+    let dropped = [...thousands].find(mark => !decimal.has(mark));
     for (const [mark, doubt] of doubts) {
       const plainlyDecimal = decimal.has(mark) ? decimal.size === 1 || mark === '.' : isDecimal[mark];
-      if (thousands.has(mark) || plainlyDecimal) continue;
+      if (mark === dropped || plainlyDecimal) continue;
       if (!thousandsMark) return question(mark, doubt);
       if (thousandsMark === mark) dropped = mark;
     }

@@ -22,23 +22,25 @@ function unitAmong(words: readonly string[]): Unit | null {
   return units.find(unit => unit && unit !== 'm') ?? units.find(unit => unit) ?? null;
 }
 
+/** "225 mm footing" gives a size, and "dd/mm/yy" the form of a date. Neither is the unit of the survey. */
+const withoutOtherUses = (text: string): string =>
+  text.toLowerCase().replace(/\d\d ?[cm]m\b|(?:dd|yy|hh)\W?mm|mm\W?(?:dd|yy|ss)/g, ' - ');
+
 /** "Level (ft)", "level_mm", "LevelFt". */
 export function unitOfHeading(heading: string): Unit | null {
   if (/[([]in[)\]]/i.test(heading)) return 'in';
   if (/[([]['′][)\]]/.test(heading)) return 'ft';
-  const words = heading.replace(/([a-z])([A-Z][a-z])/g, '$1 $2').toLowerCase();
+  const words = withoutOtherUses(heading.replace(/([a-z])([A-Z][a-z])/g, '$1 $2'));
   return unitAmong(words.match(/[a-z]+/g) ?? []);
 }
 
-/** "Units: mm", "All levels in feet", "Profile (ft)", but not "225 mm footing" or "Foot of bank". */
+/** "Units: mm", "All levels in feet", "Profile (ft)", but not "6 ft fence" or "Foot of bank". */
 const STATED = /(?:\b(?:units?|uom|in|are)\b\W{1,5}|[([])(?:(?:us|survey|international|decimal) ){0,2}([a-z]+)/g;
-const ALWAYS_A_UNIT = /(?:^|[^\d\s]\s?)\b(feet|ft(?!\W*[a-z])|mm(?![/:-])|millimet(?:re|er)s)\b/g;
+const ALWAYS_A_UNIT = /(?:^|[^\d\s]\s?)\b(feet|ft|mm|millimet(?:re|er)s)\b/g;
 
 export function unitOfRemarks(remarks: readonly string[]): Unit | null {
-  const text = remarks.join('\n').toLowerCase();
-  // "(mm/dd/yy)" is the form of a date.
-  const undated = text.replace(/\b(?:dd|yy+|hh)\W?mm|mm\W?(?:dd|yy|ss)/g, '');
-  const words = [...undated.matchAll(STATED), ...undated.matchAll(ALWAYS_A_UNIT)].map(match => match[1]);
+  const text = withoutOtherUses(remarks.join('\n'));
+  const words = [...text.matchAll(STATED), ...text.matchAll(ALWAYS_A_UNIT)].map(match => match[1]);
   return unitAmong([...new Set(words)]);
 }
 
@@ -54,6 +56,9 @@ const answerFor = (units: Units): Answer => ({
   label: `Read as ${unitsInWords(units)}`,
   choices: { unit: units.level, chainageUnit: units.along },
 });
+
+/** For levels that state no unit, and are too large to be metres. */
+export const IN_MILLIMETRES = [answerFor({ along: 'mm', level: 'mm' }), answerFor({ along: 'm', level: 'mm' })];
 
 /** Nothing is converted, and nothing in another unit passes as metres, until the user says so. */
 export function settleUnits(along: Column, value: Column, choices: SurveyChoices): Units | Obstacle {

@@ -7,8 +7,8 @@ import { inMetres } from '../../model/words';
 import type { PointCells } from './cells';
 import { isObstacle, leaveOut, rowObstacle } from './obstacle';
 import { dropThousands, settleThousands } from './thousands';
-import type { FileRow, Obstacle, SurveyChoices } from './types';
-import { UNITS, type Unit, type Units } from './units';
+import type { FileRow, Obstacle, Separator, SurveyChoices } from './types';
+import { IN_MILLIMETRES, UNITS, type Unit, type Units } from './units';
 
 export interface Shot {
   row: FileRow;
@@ -93,11 +93,12 @@ function noteJump(shots: readonly Shot[]): string[] {
 /** What was done to the figures is added to `notes`. */
 export function readShots(
   points: readonly PointCells[],
+  separator: Separator,
   units: Units,
   choices: SurveyChoices,
   notes: string[],
 ): Shot[] | Obstacle {
-  const marks = settleThousands(points, units.level === 'm', choices);
+  const marks = settleThousands(points, separator, units.level === 'm', choices);
   if (isObstacle(marks)) return marks;
   const fromCoordinates = marks.along.length === 2;
   const readAlong = (fromCoordinates ? traverseReader : chainageReader)(units.along);
@@ -110,7 +111,10 @@ export function readShots(
     const chainage = readAlong(alongCells);
     if (!chainage.ok) return rowObstacle(row.line, chainage.error, [leaveOut(row.line, choices)]);
     const entry = readValue(valueCell, mode, units.level);
-    if (!entry.ok) return rowObstacle(row.line, entry.error, [leaveOut(row.line, choices)]);
+    if (!entry.ok) {
+      const mayBeMillimetres = shots.length === 0 && !choices.unit && /^-?\d{4,6}$/.test(valueCell);
+      return rowObstacle(row.line, entry.error, mayBeMillimetres ? IN_MILLIMETRES : [leaveOut(row.line, choices)]);
+    }
     rounded ||= FOURTH_DECIMAL.test(valueCell) || (!fromCoordinates && FOURTH_DECIMAL.test(alongCells[0]));
     shots.push({ row, chainage: chainage.value, entry: entry.value });
   }

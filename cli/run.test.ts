@@ -1,0 +1,192 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { run } from './run';
+
+/** Ten metres falling 1 in 10. */
+const SLOPE = 'chainage,level\n0,0\n10,-1\n';
+
+async function command(args, input = SLOPE) {
+  const printed = { out: '', err: '' };
+  const status = await run(args, {
+    stdin: () => (typeof input === 'string' ? Readable.from([Buffer.from(input)]) : input),
+    out: text => (printed.out += text),
+    err: text => (printed.err += text),
+  });
+  return { status, ...printed };
+}
+
+const json = async (...options) => JSON.parse((await command(['-', '--json', ...options])).out);
+const bottoms = ({ segments }) => segments.map(segment => Math.round(segment.bottomLevel * 1000));
+
+test('prints the steps, the quantities and the warnings', async () => {
+  const { status, out, err } = await command(['-', '--nudge', '1']);
+  expect([status, err]).toEqual([0, '']);
+  expect(out).toMatch(/^Follow ground: 13 steps/);
+  expect(out).toMatch(/^ +1 +0\.500 +-0\.975 +-1\.050 +0\.075 +down +0\.300 +0\.800$/m);
+  expect(out).toMatch(/^Net concrete +1\.88 m³$/m);
+  expect(out).toMatch(/^- Cover below minimum at Ch 0\.500/m);
+});
+
+test('prints JSON in metres, with the quantities unrounded', async () => {
+  const { out } = await command(['-', '--json'], '0,0\n1,-10%');
+  expect(JSON.parse(out)).toEqual({
+    points: [
+      { chainage: 0, level: 0 },
+      { chainage: 1, level: -0.1 },
+    ],
+    segments: [
+      { startCh: 0, endCh: 0.5, bottomLevel: -1.05, topLevel: -0.825 },
+      { startCh: 0.5, endCh: 1, bottomLevel: -1.125, topLevel: -0.9 },
+    ],
+    steps: [{ id: '0.500', chainage: 0.5, height: 0.075, overlap: 0.3 }],
+    volumeNet: expect.closeTo(0.1755, 9),
+    volumeGross: expect.closeTo(0.184275, 9),
+    volumeAsDrawn: expect.closeTo(0.1485, 9),
+    volumeDig: expect.closeTo(0.6225, 9),
+    avgDepth: expect.closeTo(1.0375, 9),
+    warnings: [],
+  });
+});
+
+describe('options', () => {
+  test.each([
+    ['follow', 13],
+    ['fewer', 4],
+    ['block', 4],
+  ])('--layout %s', async (layout, count) => {
+    expect((await json('--layout', layout)).steps).toHaveLength(count);
+  });
+
+  test('the parameters', async () => {
+    const options = '--datum -0.01 --min-depth 0.9 --thickness 0.3 --width 0.5 --wastage 10 --max-step 0.3';
+    const result = JSON.parse((await command(['-', '--json', ...options.split(' ')], '0,0\n10,0')).out);
+    expect(result.segments).toEqual([{ startCh: 0, endCh: 10, bottomLevel: -0.91, topLevel: -0.61 }]);
+    expect(result.volumeGross).toBeCloseTo(1.65, 9);
+  });
+
+  test('--nudge takes a negative number either way', async () => {
+    const lowered = bottoms(await json()).map(level => level - 75);
+    expect(bottoms(await json('--nudge', '-1'))).toEqual(lowered);
+    expect(bottoms(await json('--nudge=-1'))).toEqual(lowered);
+    expect((await command(['-', '--nudge', '-20'])).status).toBe(0);
+  });
+
+  test('--remove can be repeated, and warns of a step that is not there', async () => {
+    const { steps, warnings } = await json('--remove', '0.5', '--remove', '2', '--remove', '0.1');
+    expect(steps).toHaveLength(11);
+    expect(warnings).toEqual([expect.stringContaining('Ch 0.100 matches no step')]);
+  });
+
+  test('--deeper, --keep-clear and --closed', async () => {
+    expect(bottoms(await json('--deeper', '0:1:-1.5'))[0]).toBe(-1500);
+    expect((await json('--keep-clear', '-1:5', '--keep-clear', '5:11')).steps).toEqual([]);
+    const closed = bottoms(await json('--closed'));
+    expect(closed[0]).toBe(closed.at(-1));
+  });
+
+  test.each(['tape,ROD', '2,3'])('--columns %s', async columns => {
+    const { out } = await command(['-', '--json', '--columns', columns], 'a,Tape,Rod\n7,0,10\n8,5,11');
+    expect(JSON.parse(out).points[1]).toEqual({ chainage: 5, level: 11 });
+  });
+
+  test('--help', async () => {
+    expect(await command(['--help'])).toEqual({ status: 0, out: expect.stringContaining('--keep-clear'), err: '' });
+  });
+});
+
+describe('bad input gives one line on standard error', () => {
+  const oneLine = cause => ({ status: 1, out: '', err: expect.stringMatching(new RegExp(`^.*${cause}.*\\n$`)) });
+
+  test.each([
+    ['--datum abc', '--datum: “abc”'],
+    ['--min-depth 0.1', '--min-depth: .*0.300'],
+    ['--max-step 0.3', '--max-step: .*thickness'],
+    ['--layout block --max-step 0.15', '--max-step: Block courses'],
+    ['--layout steep', '--layout'],
+    ['--nudge 21', '--nudge: .*20'],
+    ['--nudge 0.5', '--nudge'],
+    ['--remove first', '--remove first'],
+    ['--deeper 1:2', '--deeper 1:2: .*FROM:TO:LEVEL'],
+    ['--keep-clear 5:4', '--keep-clear 5:4: .*before it starts'],
+    ['--columns 1,9', '--columns: .*no column “9”'],
+    ['--width', '--width'],
+    ['--widht 1', '--widht'],
+    ['second.csv', 'too many arguments'],
+  ])('%s', async (options, cause) => {
+    expect(await command(['-', ...options.split(' ')])).toEqual(oneLine(cause));
+  });
+
+  test.each([
+    ['a word', '0,10\n5,rock', 'Row 2: “rock”'],
+    ['three columns', '1,0,10\n2,5,11', 'Choose with --columns'],
+    ['feet', 'ch (ft),level (ft)\n0,10\n5,11', 'feet'],
+  ])('%s in the survey', async (_, input, cause) => {
+    expect(await command(['-'], input)).toEqual(oneLine(cause));
+  });
+
+  test('no file, a missing file and a folder', async () => {
+    expect(await command([])).toEqual(oneLine('FILE'));
+    expect(await command(['no-such.csv'])).toEqual(oneLine('no-such.csv: .*no such file'));
+    expect(await command([__dirname])).toEqual(oneLine('cannot be read'));
+  });
+
+  test('input that never ends', async () => {
+    async function* endless() {
+      for (;;) yield Buffer.alloc(65_536, '0,10\n');
+    }
+    expect(await command(['-'], endless())).toEqual(oneLine('5 MB'));
+  });
+});
+
+test('says how the survey was read, and keeps that out of the JSON', async () => {
+  const input = `Oak Road\n${SLOPE}`;
+  expect((await command(['-'], input)).out).toContain('Row 1 is left out');
+  const { out, err } = await command(['-', '--json'], input);
+  expect(JSON.parse(out).points).toHaveLength(2);
+  expect(err).toContain('Row 1 is left out');
+});
+
+test('control codes never reach the terminal', async () => {
+  const codes = '\u001b[2J\u009b\u0007\u202e';
+  const results = [
+    await command(['-'], `${codes}\n${SLOPE}`),
+    await command(['-'], `0,0\n5,${codes}`),
+    await command([codes]),
+  ];
+  for (const { out, err } of results) {
+    expect(out + err).toMatch(/\[2j/i);
+    expect(out + err).not.toMatch(/(?!\n)[\p{Cc}\p{Cf}]/u);
+  }
+});
+
+describe('the built command', () => {
+  const folder = mkdtempSync(join(tmpdir(), 'foundation-steps-'));
+  const main = join(folder, 'main.mjs');
+
+  beforeAll(() => {
+    execFileSync('npm', ['run', 'prepare', '--', '--outDir', folder], { cwd: join(__dirname, '..'), stdio: 'pipe' });
+  }, 60_000);
+  afterAll(() => rmSync(folder, { recursive: true }));
+
+  test('runs far from any library', () => {
+    writeFileSync(join(folder, 'slope.csv'), SLOPE);
+    const run = file => spawnSync(process.execPath, [main, file], { cwd: folder, encoding: 'utf8' });
+    expect(readFileSync(main, 'utf8')).toMatch(/^#!\/usr\/bin\/env node\n/);
+    expect(run('slope.csv')).toMatchObject({ status: 0, stdout: expect.stringContaining('13 steps') });
+    expect(run('other.csv')).toMatchObject({ status: 1, stdout: '' });
+  });
+
+  test('ends quietly when its reader has gone', async () => {
+    const child = spawn(process.execPath, [main, '-']);
+    let err = '';
+    child.stderr.on('data', text => (err += text));
+    child.stdout.destroy();
+    child.stdin.end(SLOPE);
+    const [status] = await once(child, 'close');
+    expect([status, err]).toEqual([0, '']);
+  });
+});
