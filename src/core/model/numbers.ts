@@ -20,8 +20,12 @@ const KILOMETRES_PLUS_METRES = /^(\d+) ?\+ ?(\d{3}(?:[.,]\d*)?)$/;
 const ONE_IN = /^([+-]?) ?1 ?(?:in?|:|\/) ?(.*)$/;
 const LONGEST_WHOLE_PART = 12;
 
-const tidy = (text: string): string => text.replace(DASHES, '-').replace(/\s+/g, ' ').trim().toLowerCase();
-const withoutMetres = (text: string): string => text.replace(/([\d.,]) ?m$/, '$1');
+/** Nearly all of a long survey is like this, and needs no tidying. */
+const PLAIN = /^-?[\d.]+$/;
+
+const tidy = (text: string): string =>
+  PLAIN.test(text) ? text : text.replace(DASHES, '-').replace(/\s+/g, ' ').trim().toLowerCase();
+const withoutMetres = (text: string): string => (text.endsWith('m') ? text.replace(/([\d.,]) ?m$/, '$1') : text);
 const ungroup = (text: string): string =>
   text.replace(GROUPED, (_, head, groups, _mark, tail) => head + groups.replace(/\D/g, '') + tail);
 export const quote = (text: string): string => `“${text.length > 20 ? `${text.slice(0, 20)}…` : text}”`;
