@@ -41,7 +41,7 @@ const ROLES: readonly (readonly [Role, RegExp])[] = [
 const LONGEST_HEADING = 80;
 
 /** "Ground_Level (m)" and "groundLevel" are both "ground", "level" and perhaps "m". */
-export const wordsOf = (heading: string): string[] =>
+const wordsOf = (heading: string): string[] =>
   heading
     .slice(0, LONGEST_HEADING)
     .replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2')

@@ -70,7 +70,7 @@ export function settleThousands(
     gather(points, point => point.value, isSmall),
   ];
   const decimalAnywhere = (mark: Mark) => columns.some(({ decimal }) => decimal.has(mark));
-  // A comma must be shown to be the decimal mark. A point need not, except among the semicolons of decimal-comma lands.
+  // A comma must be shown to be decimal. A point need not, except among the semicolons that go with decimal commas.
   const isDecimal = {
     '.': !decimalAnywhere(',') && (separator !== ';' || decimalAnywhere('.')),
     ',': decimalAnywhere(',') && !decimalAnywhere('.'),
