@@ -6,7 +6,7 @@ import type { Point, Span } from '../model/job';
 import type { Mm } from '../model/units';
 import { formatVolume } from '../model/units';
 import { countOf, inMetres } from '../model/words';
-import { stageFor, type Band, type Margins, type Size, type Stage } from './camera';
+import { stageFor, yOf, type Band, type Margins, type Size, type Stage } from './camera';
 
 /** The ground alone, while the layout is still being solved. */
 export interface Profile {
@@ -45,6 +45,12 @@ export function framingOf(profile: Profile, span: Span = extentOf(profile.points
 export function stageOf(profile: Profile, size: Size, margins: Margins, span: Span = extentOf(profile.points)): Stage {
   const trenchDepth = (profile.result?.job.minDepth ?? USUAL_DEPTH) + NEAR_DATUM;
   return stageFor(size, span, framingOf(profile, span), margins, trenchDepth);
+}
+
+/** Whether a stage's fitted view still shows the whole profile. */
+export function holds({ fitted, height }: Stage, profile: Profile): boolean {
+  const { low, high } = bandOver(profile, extentOf(profile.points));
+  return yOf(fitted, high) >= 0 && yOf(fitted, low) <= height;
 }
 
 /** The chart in words, for screen readers. */

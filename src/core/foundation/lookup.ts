@@ -8,7 +8,7 @@ const treadsByStart = bisector((tread: Tread) => tread.startCh);
 const treadsByEnd = bisector((tread: Tread) => tread.endCh);
 const topsByStart = bisector((top: ConcreteTop) => top.from);
 const topsByEnd = bisector((top: ConcreteTop) => top.to);
-export const stepsByChainage = bisector((step: Step) => step.chainage);
+const stepsByChainage = bisector((step: Step) => step.chainage);
 
 /** Both ends count, so at a riser there are two. */
 export const treadsOver = <Kind extends Tread>(treads: readonly Kind[], { from, to }: Span): Kind[] =>
@@ -26,3 +26,7 @@ export function stepIndexAt(steps: readonly Step[], chainage: Mm): number {
   const index = stepsByChainage.left(steps, chainage);
   return steps[index]?.chainage === chainage ? index : -1;
 }
+
+/** The nearest step after a chainage (1), or before it (-1). */
+export const stepBeside = (steps: readonly Step[], chainage: Mm, way: 1 | -1): Step | undefined =>
+  steps[way > 0 ? stepsByChainage.right(steps, chainage) : stepsByChainage.left(steps, chainage) - 1];

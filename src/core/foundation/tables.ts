@@ -2,9 +2,9 @@
 import { bisector } from 'd3-array';
 import type { Corner, GoDeeper, Job, KeepClear, Span } from '../model/job';
 import { formatMetres, formatVolume, type Mm } from '../model/units';
-import { countOf, formatCount, inMetres } from '../model/words';
-import { coursingTo, depthBelowMark, endDepths, safeSide, staffReading } from './settingOut';
-import type { Result } from './types';
+import { countOf, formatCount, inMetres, signed } from '../model/words';
+import { coursingTo, depthBelowMark, endDepths, safeSide } from './settingOut';
+import type { Quantities, Result } from './types';
 
 export const datumName = ({ datumMode }: Pick<Job, 'datumMode'>): string => (datumMode === 'ffl' ? 'FFL' : 'datum');
 
@@ -21,11 +21,6 @@ function cornersIn({ corners }: Job, { from, to }: Span): string {
 function fromCorner({ corners }: Job, chainage: Mm): string {
   const corner = corners[cornersByChainage.right(corners, chainage) - 1];
   return corner ? `${inMetres(chainage - corner.chainage)} past ${corner.name}` : '';
-}
-
-export function formatStaffReading(collimation: Mm, level: Mm): { reading: string; flag: string | null } {
-  const { reading, flag } = staffReading(collimation, level);
-  return { reading: formatMetres(reading), flag };
 }
 
 export function stepRow({ job, steps }: Result, index: number) {
@@ -103,4 +98,17 @@ export function summaryRows(result: Result): [string, string][] {
     ['Concrete as drawn', inCubicMetres(result.volumeAsDrawn)],
     ...ends,
   ];
+}
+
+/** What an edit did, as differences between the figures shown before it and after it. */
+export function describeChange(before: Result, after: Result): string {
+  const shown = (format: (value: number) => string, name: keyof Quantities) =>
+    Number(format(after[name])) - Number(format(before[name]));
+  const change = (amount: number, decimals: number, unit: string) =>
+    amount === 0 ? 'same' : `${signed(amount.toFixed(decimals))}\u00a0${unit}`;
+  return [
+    `Depth\u00a0${change(shown(formatMetres, 'avgDepth'), 3, 'm')}`,
+    `dig\u00a0${change(shown(formatVolume, 'volumeDig'), 2, 'm³')}`,
+    `concrete\u00a0${change(shown(formatVolume, 'volumeNet'), 2, 'm³')}`,
+  ].join(', ');
 }

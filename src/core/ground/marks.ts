@@ -1,6 +1,6 @@
 import { LIMITS, RANGES } from '../../config/limits';
 import { CORNER_CLEARANCE } from '../../config/rules';
-import type { Corner, GoDeeper, KeepClear, Point, Span } from '../model/job';
+import type { Corner, GoDeeper, Job, KeepClear, Point, Span } from '../model/job';
 import { checkRange, readChainage, readLength } from '../model/numbers';
 import { accept, readForm, refuse, type FormReading, type Reading } from '../model/reading';
 import type { DeeperMark, Mark } from '../model/records';
@@ -64,8 +64,12 @@ export function cornerClearances(corners: readonly Corner[], run: Span, closed: 
   });
 }
 
-/** "Go deeper (drain)", or a corner's own name. */
+/** "Go deeper (drain)". */
 export function markTitle(mark: GoDeeper | KeepClear): string {
   const name = 'level' in mark ? MARK_NAMES.deeper : MARK_NAMES.keepClear;
   return mark.label ? `${name} (${mark.label})` : name;
 }
+
+/** The lengths that the user marked, along the run. Corners are left out. */
+export const usersMarks = ({ deeper, keepClear }: Job): (GoDeeper | KeepClear)[] =>
+  [...deeper, ...keepClear.filter(mark => mark.markId)].sort((a, b) => a.from - b.from);

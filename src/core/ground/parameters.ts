@@ -3,7 +3,7 @@ import { RANGES } from '../../config/limits';
 import { COURSE, LAYOUTS } from '../../config/rules';
 import { readLength, readPercentage } from '../model/numbers';
 import { accept, readForm, refuse, type FormReading, type Reading } from '../model/reading';
-import type { LayoutKind, Parameters } from '../model/records';
+import type { LayoutKind, Parameters, Run } from '../model/records';
 import { formatMetres, type Mm } from '../model/units';
 import { inMetres } from '../model/words';
 
@@ -82,4 +82,11 @@ export function shiftMaxStep(parameters: Parameters, courses: number): string | 
   const highest = thickness.ok && courses < 0 ? wholeCoursesIn(thickness.value) : 0;
   const maxStep = formatMetres(now.ok ? now.value + courses * COURSE : highest);
   return readMaxStep({ ...parameters, maxStep }).ok ? maxStep : null;
+}
+
+/** One short line, with what most changes the steps first. */
+export function summariseParameters(parameters: Parameters & Pick<Run, 'datumMode'>): string {
+  const short = (name: ParameterName) => understoodParameter(parameters, name).replace(/(\.\d)00$|(\.\d\d)0$/, '$1$2');
+  const datum = parameters.datumMode === 'ffl' ? 'FFL' : 'Datum';
+  return `${datum} ${short('datumLevel')} · ${short('minDepth')} deep · ${short('width')} × ${short('thickness')} · step ${short('maxStep')}`;
 }

@@ -4,7 +4,7 @@ import { COURSE, LAYOUTS } from '../../config/rules';
 import { courseRow, datumName, describeMark, digRow, stepRow, summaryRows } from '../foundation/tables';
 import type { Result } from '../foundation/types';
 import { extentOf } from '../ground/line';
-import { markTitle } from '../ground/marks';
+import { markTitle, usersMarks } from '../ground/marks';
 import { formatMoment } from '../model/dates';
 import type { Span } from '../model/job';
 import type { IsoDate } from '../model/records';
@@ -84,7 +84,7 @@ function* writeOverview(pages: Pages, result: Result): Generator<void> {
     return [name, passed ? 'Pass' : 'FAIL', finding, chainage === null ? '' : formatMetres(chainage), source];
   });
 
-  const marks = [...job.deeper, ...job.keepClear.filter(mark => mark.markId)];
+  const marks = usersMarks(job);
   const markColumns = [words('Length', 1), words('Where', 1), words('Requirement', 2)];
   yield* pages.table('Marked lengths', markColumns, marks.length, index => [
     markTitle(marks[index]),

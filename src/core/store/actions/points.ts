@@ -1,6 +1,6 @@
 // What the user does in the points table.
 import { LIMITS } from '../../../config/limits';
-import { readRow, TOO_MANY_POINTS, type GroundRow } from '../../ground/resolve';
+import { readRow, TOO_MANY_POINTS, type GroundRow, type RowField } from '../../ground/resolve';
 import * as rowEdits from '../../ground/rowEdits';
 import type { Rows } from '../../ground/rowEdits';
 import { flipSign } from '../../model/numbers';
@@ -33,6 +33,11 @@ export const leaveCell =
     dispatch(editRow(rowId, (rows, index) => rowEdits.understandField(rows, index, field), field));
     dispatch(fieldLeft());
   };
+
+export const summonRow =
+  (index: number, field: RowField): Thunk =>
+  (dispatch, getState) =>
+    void dispatch(cellSummoned({ rowId: selectRows(getState())[index].id, field }));
 
 /** A value that is still to be typed takes the keyboard. */
 const summonUnfinishedValue =
@@ -75,7 +80,7 @@ export const insertPointAfter =
   (dispatch, getState) => {
     if (selectRows(getState()).length >= LIMITS.points) return void dispatch(announced(TOO_MANY_POINTS));
     dispatch(editRow(rowId, rowEdits.insertRowAfter));
-    dispatch(cellSummoned({ rowId: selectRows(getState())[indexOfRow(getState(), rowId) + 1].id, field: 'chainage' }));
+    dispatch(summonRow(indexOfRow(getState(), rowId) + 1, 'chainage'));
   };
 
 /** Goes to the blank row at the end, adding one if there is none. */

@@ -1,0 +1,66 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { flushSaves } from '../../core/store/actions/account';
+import { announced } from '../../core/store/session';
+import { usePalette, useScheme } from '../ui/theme';
+import { Toast } from '../ui/Toast';
+import { EditorScreen } from './editor/EditorScreen';
+import { ProjectFormScreen } from './projects/ProjectFormScreen';
+import { ProjectListScreen } from './projects/ProjectListScreen';
+import { ProjectScreen } from './projects/ProjectScreen';
+import { ReportScreen } from './report/ReportScreen';
+import { ResultScreen } from './result/ResultScreen';
+import type { Routes } from './routes';
+import { SettingsScreen } from './settings/SettingsScreen';
+import { UpgradeSheet } from './settings/UpgradeSheet';
+import { useAppDispatch, useAppSelector } from './shared/hooks';
+import { ImportScreen } from './survey/ImportScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const TITLE = { formatter: () => 'Foundation Steps' };
+
+function Overlays() {
+  const dispatch = useAppDispatch();
+  const upgradeFor = useAppSelector(state => state.session.upgradeFor);
+  const notice = useAppSelector(state => state.session.notice);
+  const clearNotice = useCallback(() => dispatch(announced(null)), [dispatch]);
+  return (
+    <>
+      {upgradeFor && <UpgradeSheet reason={upgradeFor} />}
+      {notice && <Toast notice={notice} onDone={clearNotice} />}
+    </>
+  );
+}
+
+export function Navigator() {
+  const dispatch = useAppDispatch();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { paper } = usePalette();
+  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: paper } }), [base, paper]);
+
+  const flush = useCallback(() => void dispatch(flushSaves()), [dispatch]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', flush);
+    return () => subscription.remove();
+  }, [flush]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={TITLE} onStateChange={flush}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Projects" component={ProjectListScreen} />
+        <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+        <Stack.Screen name="Project" component={ProjectScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        {/* Swiping back would fight with panning the chart. */}
+        <Stack.Screen name="Result" component={ResultScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+      <Overlays />
+    </NavigationContainer>
+  );
+}

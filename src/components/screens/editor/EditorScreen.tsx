@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { problemPlace } from '../../../core/ground/readJob';
+import type { Mark } from '../../../core/model/records';
+import { jumpToChainage, moveToNextCell, summonRow } from '../../../core/store/actions/points';
+import { redo, undo } from '../../../core/store/draft';
+import { selectCanRedo, selectCanUndo, selectProblem, selectRows, selectRun } from '../../../core/store/selectors';
+import type { State } from '../../../core/store/state';
+import { Button, IconButton, Touch } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { box } from '../../ui/theme';
+import { useRoutes } from '../routes';
+import { ChainageSheet } from '../shared/ChainageSheet';
+import { useAppDispatch, useAppSelector, useAppStore, useVisibleSelector } from '../shared/hooks';
+import { MarkSheet } from '../shared/MarkSheet';
+import { Header, Screen } from '../shared/Screen';
+import { useRunHeading } from '../shared/useRunHeading';
+import { LiveChart } from './LiveChart';
+import type { Fold } from './ParametersFold';
+import { PointsList } from './PointsList';
+
+/** Fewer rows than this are quicker to scroll than to search. */
+const LONG_TABLE = 10;
+
+function EditorHeader() {
+  const dispatch = useAppDispatch();
+  const isLong = useAppSelector(state => selectRows(state).length >= LONG_TABLE);
+  const [jumping, setJumping] = useState(false);
+  return (
+    <Header {...useRunHeading()}>
+      {isLong && <IconButton icon="search" label="Jump to a chainage" onPress={() => setJumping(true)} />}
+      <IconButton
+        icon="undo"
+        label="Undo"
+        disabled={!useVisibleSelector(selectCanUndo)}
+        onPress={() => dispatch(undo())}
+      />
+      <IconButton
+        icon="redo"
+        label="Redo"
+        disabled={!useVisibleSelector(selectCanRedo)}
+        onPress={() => dispatch(redo())}
+      />
+      {jumping && (
+        <ChainageSheet onGo={chainage => dispatch(jumpToChainage(chainage))} onClose={() => setJumping(false)} />
+      )}
+    </Header>
+  );
+}
+
+function selectProblemLine(state: State): string | null {
+  const problem = selectProblem(state);
+  return problem && `${problem.refusal.unfinished ? 'Finish' : 'Check'} ${problemPlace(problem)}`;
+}
+
+function EditorFooter({ onShowProblem }: { onShowProblem(): void }) {
+  const dispatch = useAppDispatch();
+  const navigation = useRoutes();
+  const problemLine = useAppSelector(selectProblemLine);
+  const inTable = useAppSelector(state => state.hand.cell !== null);
+  const calculate = () => {
+    Keyboard.dismiss();
+    navigation.navigate('Result');
+  };
+  return (
+    <View style={[box.row, box.bar]}>
+      {problemLine && (
+        <Touch onPress={onShowProblem} style={[box.fill, box.tightRow]}>
+          <Text type="label" tone="accent">
+            {problemLine}&nbsp;›
+          </Text>
+        </Touch>
+      )}
+      <Button
+        label="Calculate"
+        kind="primary"
+        disabled={problemLine !== null}
+        onPress={calculate}
+        style={!problemLine && box.fill}
+      />
+      {inTable && <Button label="Next" onPress={() => dispatch(moveToNextCell())} style={box.wide} />}
+    </View>
+  );
+}
+
+export function EditorScreen() {
+  const store = useAppStore();
+  const [fold, setFold] = useState<Fold>({ open: false });
+  const [faultyMark, setFaultyMark] = useState<Mark | undefined>();
+
+  const showProblem = () => {
+    const problem = selectProblem(store.getState());
+    if (problem?.place === 'point') store.dispatch(summonRow(problem.index, problem.field));
+    if (problem?.place === 'parameter')
+      setFold(last => ({ open: true, summoned: problem.name, visit: (last.visit ?? 0) + 1 }));
+    if (problem?.place === 'mark')
+      setFaultyMark(selectRun(store.getState()).marks.find(mark => mark.id === problem.id));
+  };
+
+  return (
+    <Screen header={<EditorHeader />} footer={<EditorFooter onShowProblem={showProblem} />}>
+      <LiveChart />
+      <PointsList fold={fold} onFold={setFold} />
+      {faultyMark && <MarkSheet initial={faultyMark} onClose={() => setFaultyMark(undefined)} />}
+    </Screen>
+  );
+}

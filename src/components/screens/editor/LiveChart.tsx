@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { RADIUS, SPACE } from '../../../config/theme';
+import type { Profile } from '../../../core/drawing/profile';
+import { indexOfRow } from '../../../core/store/actions/points';
+import { selectGround, selectProblem, selectResult } from '../../../core/store/selectors';
+import type { State } from '../../../core/store/state';
+import { SmallChart } from '../../chart/SmallChart';
+import { Note } from '../../ui/Text';
+import { box, themed, useRules } from '../../ui/theme';
+import { useVisibleSelector } from '../shared/hooks';
+import { useSolvingStatus } from '../shared/useSolvingStatus';
+
+const SHARE_OF_SCREEN = 0.17;
+const LEAST_HEIGHT = 76;
+/** With less than this above the keyboard, as on a phone on its side, the field in hand needs all the room. */
+const ROOM_FOR_BOTH = 300;
+
+const useStyles = themed(palette => ({
+  frame: { justifyContent: 'center', paddingTop: SPACE.xs, paddingRight: SPACE.s },
+  stale: { opacity: 0.3 },
+  tag: {
+    position: 'absolute',
+    top: SPACE.s,
+    right: SPACE.m,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS,
+    backgroundColor: palette.panel,
+  },
+}));
+
+const selectPointInHand = (state: State) => selectGround(state).resolved[indexOfRow(state, state.hand.cell?.rowId)];
+
+/** Redraws with every keystroke. While the input is wrong it keeps the last good drawing, and says so. */
+export function LiveChart() {
+  const styles = useStyles();
+  const rules = useRules();
+  const stale = useVisibleSelector(state => selectProblem(state) !== null);
+  const points = useVisibleSelector(state => selectGround(state).points);
+  const result = useVisibleSelector(selectResult);
+  const marked = useVisibleSelector(selectPointInHand);
+  const solving = useSolvingStatus();
+  const [good, setGood] = useState<Profile | null>(null);
+  const shown = points && (!stale || !good) ? { points, result } : good;
+  if (shown && (shown.points !== good?.points || shown.result !== good.result)) setGood(shown);
+
+  const screenHeight = useWindowDimensions().height;
+  if (screenHeight - useKeyboardState(keyboard => keyboard.height) < ROOM_FOR_BOTH) return null;
+  const status = stale ? 'Out of date' : solving;
+  return (
+    <View style={[styles.frame, rules.below, { height: Math.max(LEAST_HEIGHT, screenHeight * SHARE_OF_SCREEN) }]}>
+      {shown ? (
+        <>
+          <SmallChart {...shown} marked={marked} style={[box.fill, stale && styles.stale]} />
+          {status && <Note style={styles.tag}>{status}</Note>}
+        </>
+      ) : (
+        <Note align="center">The profile is drawn from two points.</Note>
+      )}
+    </View>
+  );
+}

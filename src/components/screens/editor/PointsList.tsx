@@ -1,0 +1,113 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ComponentProps, type RefObject } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { editRun } from '../../../core/store/actions/edit';
+import { addPoint, indexOfRow } from '../../../core/store/actions/points';
+import { selectRowIds, selectRun } from '../../../core/store/selectors';
+import { Button } from '../../ui/Button';
+import { Toggle } from '../../ui/Choice';
+import { Heading, Note } from '../../ui/Text';
+import { box, useRules } from '../../ui/theme';
+import { useRoutes } from '../routes';
+import { useAppDispatch, useAppSelector, useAppStore } from '../shared/hooks';
+import { KEYBOARD_CLEARANCE } from '../shared/Screen';
+import { ParametersFold, type Fold } from './ParametersFold';
+import { PointMenu } from './PointMenu';
+import { PointRow } from './PointRow';
+
+const ScrollClearOfKeyboard = (props: ComponentProps<typeof KeyboardAwareScrollView>) => (
+  <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />
+);
+
+function TableHead() {
+  const navigation = useRoutes();
+  return (
+    <View style={[box.row, box.bar, useRules().below]}>
+      <View style={box.fill}>
+        <Heading>Ground</Heading>
+        <Note>Use the lower of the existing and the finished level.</Note>
+      </View>
+      <Button label="Import a survey" text="Import" icon="paste" onPress={() => navigation.navigate('Import')} />
+    </View>
+  );
+}
+
+function TableFoot() {
+  const dispatch = useAppDispatch();
+  const closed = useAppSelector(state => selectRun(state).closed);
+  return (
+    <View style={box.form}>
+      <Button label="Add point" icon="add" onPress={() => dispatch(addPoint())} />
+      <Toggle
+        label="Closed"
+        hint="The run goes round a building, so the trench must meet itself."
+        value={closed}
+        onChange={value => dispatch(editRun({ closed: value }))}
+      />
+    </View>
+  );
+}
+
+/** Brings a summoned row into view, without making the list redraw for each move of the hand. */
+function useScrollToSummons(list: RefObject<FlashListRef<string> | null>): void {
+  const store = useAppStore();
+  useEffect(() => {
+    let last = store.getState().hand.cell;
+    return store.subscribe(() => {
+      const { cell, summoned } = store.getState().hand;
+      if (cell === last) return;
+      last = cell;
+      if (!summoned) return;
+      // A new row is in the list by the next frame.
+      requestAnimationFrame(() => {
+        const index = indexOfRow(store.getState(), cell?.rowId);
+        const shown = list.current?.computeVisibleIndices();
+        if (!shown || index < 0 || (index > shown.startIndex && index < shown.endIndex)) return;
+        void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+      });
+    });
+  }, [list, store]);
+}
+
+const keyOf = (id: string) => id;
+const STILL = { disabled: true };
+
+export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): void }) {
+  const ids = useAppSelector(selectRowIds);
+  const list = useRef<FlashListRef<string>>(null);
+  const [menuFor, setMenuFor] = useState<string | null>(null);
+  useScrollToSummons(list);
+  useEffect(() => {
+    if (fold.summoned) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [fold]);
+
+  // The key stops a recycled cell from carrying one row's focus and errors to another.
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<string>) => (
+      <PointRow key={item} id={item} index={index} onMenu={setMenuFor} />
+    ),
+    [],
+  );
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={ids}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        renderScrollComponent={ScrollClearOfKeyboard}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={STILL}
+        ListHeaderComponent={
+          <>
+            <ParametersFold fold={fold} onFold={onFold} />
+            <TableHead />
+          </>
+        }
+        ListFooterComponent={TableFoot}
+      />
+      {menuFor && <PointMenu id={menuFor} onClose={() => setMenuFor(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import type { Project } from '../../../core/model/records';
+import { deleteProject, permitNewProject } from '../../../core/store/actions/projects';
+import { openExample } from '../../../core/store/actions/runs';
+import { Button, IconButton } from '../../ui/Button';
+import { Message } from '../../ui/Message';
+import { Confirm, Menu } from '../../ui/Sheet';
+import { box } from '../../ui/theme';
+import type { ScreenProps } from '../routes';
+import { useAppDispatch, useAttempt, useVisibleSelector } from '../shared/hooks';
+import { Footer, Header, Screen } from '../shared/Screen';
+import { ProjectRow } from './ProjectRow';
+
+export function ProjectListScreen({ navigation }: ScreenProps<'Projects'>) {
+  const dispatch = useAppDispatch();
+  const projects = useVisibleSelector(state => state.library.projects);
+  const { attempt, failure } = useAttempt();
+  const [menuFor, setMenuFor] = useState<Project | null>(null);
+  const [doomed, setDoomed] = useState<Project | null>(null);
+
+  const create = () => dispatch(permitNewProject()) && navigation.navigate('ProjectForm');
+  const showExample = () => {
+    dispatch(openExample());
+    navigation.navigate('Result');
+  };
+
+  return (
+    <Screen
+      failure={failure}
+      header={
+        <Header home title="Projects">
+          <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        </Header>
+      }
+      footer={
+        <Footer>
+          <Button label="Create project" icon="add" kind="primary" onPress={create} style={box.grow} />
+        </Footer>
+      }
+    >
+      {projects.length === 0 ? (
+        <Message
+          title="No projects yet"
+          text="Create a project, enter the ground levels along a wall, and see where its foundation must step."
+        >
+          <Button label="See a worked example" onPress={showExample} />
+        </Message>
+      ) : (
+        <FlashList
+          data={projects}
+          keyExtractor={project => project.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item }) => (
+            <ProjectRow key={item.id} project={item} onMenu={setMenuFor} onDelete={setDoomed} />
+          )}
+        />
+      )}
+      {menuFor && (
+        <Menu
+          title={menuFor.name}
+          onClose={() => setMenuFor(null)}
+          items={[
+            {
+              label: 'Edit project',
+              icon: 'edit',
+              onPress: () => navigation.navigate('ProjectForm', { id: menuFor.id }),
+            },
+            { label: 'Delete project', icon: 'delete', destroys: true, onPress: () => setDoomed(menuFor) },
+          ]}
+        />
+      )}
+      {doomed && (
+        <Confirm
+          title="Delete this project?"
+          message={`“${doomed.name}” will go, with all its runs and saved reports. This cannot be undone.`}
+          action="Delete"
+          onConfirm={() => attempt('delete the project', () => dispatch(deleteProject(doomed.id)))}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import type { Run } from '../../../core/model/records';
+import { deleteRun, duplicateRun, renameRun } from '../../../core/store/actions/runs';
+import { Confirm, Menu, type MenuItem } from '../../ui/Sheet';
+import { useAppDispatch, type useAttempt } from '../shared/hooks';
+import { RenameSheet } from '../shared/RenameSheet';
+import { SavedReportsSheet, useSavedReports } from '../shared/SavedReports';
+
+interface Props {
+  run: Run;
+  attempt: ReturnType<typeof useAttempt>['attempt'];
+  onEdit(): void;
+  onClose(): void;
+}
+
+/** A run's menu, and the sheets that it leads to. */
+export function RunActions({ run, attempt, onEdit, onClose }: Props) {
+  const dispatch = useAppDispatch();
+  const hasReports = useSavedReports(run).length > 0;
+  const [sheet, setSheet] = useState<'menu' | 'rename' | 'reports' | 'delete'>('menu');
+
+  if (sheet === 'reports') return <SavedReportsSheet run={run} onClose={onClose} />;
+  if (sheet === 'rename') {
+    const rename = (name: string) => attempt('rename the run', () => dispatch(renameRun(run, name)));
+    return <RenameSheet name={run.name} onRename={rename} onClose={onClose} />;
+  }
+  if (sheet === 'delete') {
+    return (
+      <Confirm
+        title="Delete this run?"
+        message={`“${run.name}” will go, with its points and saved reports. This cannot be undone.`}
+        action="Delete"
+        onConfirm={() => dispatch(deleteRun(run))}
+        onClose={onClose}
+      />
+    );
+  }
+  const reports: MenuItem = { label: 'Saved reports', icon: 'file', leadsOn: true, onPress: () => setSheet('reports') };
+  const items: MenuItem[] = [
+    { label: 'Edit run', icon: 'edit', onPress: onEdit },
+    { label: 'Rename', icon: 'rename', leadsOn: true, onPress: () => setSheet('rename') },
+    {
+      label: 'Duplicate',
+      icon: 'copy',
+      onPress: () => attempt('duplicate the run', () => dispatch(duplicateRun(run))),
+    },
+    ...(hasReports ? [reports] : []),
+    { label: 'Delete run', icon: 'delete', destroys: true, leadsOn: true, onPress: () => setSheet('delete') },
+  ];
+  return <Menu title={run.name} items={items} onClose={onClose} />;
+}

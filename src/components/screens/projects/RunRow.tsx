@@ -1,0 +1,65 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { inCubicMetres } from '../../../core/foundation/tables';
+import type { Run } from '../../../core/model/records';
+import { countOf, formatCount, inMetres } from '../../../core/model/words';
+import { totalOf } from '../../../core/store/actions/summaries';
+import { IconButton, Touch } from '../../ui/Button';
+import { Facts } from '../../ui/Facts';
+import { Busy } from '../../ui/Message';
+import { Heading, Note, Text } from '../../ui/Text';
+import { box, useRules } from '../../ui/theme';
+import { useVisibleSelector } from '../shared/hooks';
+
+interface Props {
+  run: Run;
+  onOpen(run: Run): void;
+  onMenu(run: Run): void;
+}
+
+export const RunRow = memo(function RunRow({ run, onOpen, onMenu }: Props) {
+  const summary = useVisibleSelector(state => state.library.summaries[run.id]);
+  return (
+    <View style={[box.tightRow, useRules().below]}>
+      <Touch onPress={() => onOpen(run)} style={[box.fill, box.entry]}>
+        <Text type="strong">{run.name}</Text>
+        {!summary ? (
+          <Note>Calculating…</Note>
+        ) : 'problem' in summary ? (
+          <Note tone="danger">Cannot be calculated: {summary.problem}</Note>
+        ) : (
+          <Note>
+            {inMetres(summary.length)} · {countOf(summary.steps, 'step')} · {inCubicMetres(summary.volumeNet)}
+            {summary.warnings > 0 && <Note tone="caution"> · {countOf(summary.warnings, 'warning')}</Note>}
+          </Note>
+        )}
+      </Touch>
+      <IconButton icon="more" label={`Actions for ${run.name}`} onPress={() => onMenu(run)} />
+    </View>
+  );
+});
+
+export function ProjectTotal({ runs }: { runs: readonly Run[] }) {
+  const summaries = useVisibleSelector(state => state.library.summaries);
+  const rules = useRules();
+  const total = totalOf(runs.map(run => summaries[run.id]));
+  const facts = [
+    { name: 'Length', value: inMetres(total.length) },
+    { name: 'Steps', value: formatCount(total.steps) },
+    { name: 'Net concrete', value: inCubicMetres(total.volumeNet) },
+    { name: 'With wastage', value: inCubicMetres(total.volumeGross) },
+  ];
+  return (
+    <View testID="total" style={[box.padded, rules.panel, rules.below]}>
+      <Heading>Project total</Heading>
+      {total.pending > 0 ? (
+        <Busy text={`${countOf(total.pending, 'run')} still to calculate`} />
+      ) : (
+        <Facts facts={facts} width={130} />
+      )}
+      {total.leftOut > 0 && (
+        <Note tone="danger">Leaves out {countOf(total.leftOut, 'run')} that cannot be calculated.</Note>
+      )}
+    </View>
+  );
+}

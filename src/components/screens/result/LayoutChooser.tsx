@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { LAYOUT_KINDS, LAYOUTS } from '../../../config/rules';
+import { RADIUS, SPACE } from '../../../config/theme';
+import { inCubicMetres } from '../../../core/foundation/tables';
+import { canBuild } from '../../../core/ground/parameters';
+import type { LayoutKind } from '../../../core/model/records';
+import { countOf, inMetres } from '../../../core/model/words';
+import { chooseLayout } from '../../../core/store/actions/layout';
+import { selectJob, selectLayoutKind, selectOptimalResults } from '../../../core/store/selectors';
+import { Touch } from '../../ui/Button';
+import { Note, Text } from '../../ui/Text';
+import { themed } from '../../ui/theme';
+import { useAppDispatch, useAppSelector } from '../shared/hooks';
+
+const useStyles = themed(palette => ({
+  layouts: { flexDirection: 'row', gap: SPACE.xs, padding: SPACE.s, paddingBottom: 0 },
+  layout: { flex: 1, padding: SPACE.xs, borderRadius: RADIUS, borderWidth: 1, borderColor: palette.rule },
+  chosen: { borderColor: palette.accent, backgroundColor: palette.accentWash },
+}));
+
+function LayoutOption({ kind }: { kind: LayoutKind }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector(state => selectLayoutKind(state) === kind);
+  const optimal = useAppSelector(state => selectOptimalResults(state)[kind]);
+  const possible = useAppSelector(state => canBuild(kind, selectJob(state)?.maxStep ?? 0));
+  const { name, heightUnit } = LAYOUTS[kind];
+  const waiting = possible ? 'Calculating\n…\n…' : `Needs a maximum step of ${inMetres(heightUnit)}`;
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      disabled={!possible}
+      onPress={() => dispatch(chooseLayout(kind))}
+      style={[styles.layout, chosen && styles.chosen]}
+    >
+      <Text type="label" tone="accent" align="center">
+        {name}
+      </Text>
+      <Note tone="ink" align="center">
+        {optimal
+          ? `${countOf(optimal.steps.length, 'step')}\n${inCubicMetres(optimal.volumeNet)} conc.\n${inCubicMetres(optimal.volumeDig)} dig`
+          : waiting}
+      </Note>
+    </Touch>
+  );
+}
+
+/** The three layouts as calculated, before any nudge or removal, so that like is compared with like. */
+export const LayoutChooser = memo(function LayoutChooser() {
+  return (
+    <View role="radiogroup" aria-label="Layout" style={useStyles().layouts}>
+      {LAYOUT_KINDS.map(kind => (
+        <LayoutOption key={kind} kind={kind} />
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,15 @@
+import { ChecksPanel } from './ChecksPanel';
+import { CoursesPanel } from './CoursesPanel';
+import { DigPanel } from './DigPanel';
+import { MarksPanel } from './MarksPanel';
+import { StepsPanel } from './StepsPanel';
+
+export const TABS = {
+  steps: { label: 'Steps', Panel: StepsPanel },
+  dig: { label: 'Dig', Panel: DigPanel },
+  courses: { label: 'Courses', Panel: CoursesPanel },
+  marks: { label: 'Marks', Panel: MarksPanel },
+  checks: { label: 'Checks', Panel: ChecksPanel },
+};
+
+export type TabName = keyof typeof TABS;

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { RANGES } from '../../../config/limits';
+import type { Span } from '../../../core/model/job';
+import { readChainage } from '../../../core/model/numbers';
+import type { Mm } from '../../../core/model/units';
+import { Button } from '../../ui/Button';
+import { LengthField } from '../../ui/LengthField';
+import { Sheet } from '../../ui/Sheet';
+import { box } from '../../ui/theme';
+
+interface Props {
+  within?: Span;
+  onGo(chainage: Mm): void;
+  onClose(): void;
+}
+
+export function ChainageSheet({ within, onGo, onClose }: Props) {
+  const [text, setText] = useState('');
+  const reading = readChainage(text, 'refuse', within ? { min: within.from, max: within.to } : RANGES.chainage);
+  const go = () => {
+    if (!reading.ok) return;
+    onClose();
+    onGo(reading.value);
+  };
+  return (
+    <Sheet
+      title="Go to a chainage"
+      onClose={onClose}
+      actions={<Button label="Go" kind="primary" disabled={!reading.ok} onPress={go} style={box.grow} />}
+    >
+      <LengthField
+        label="Chainage"
+        autoFocus
+        value={text}
+        reading={reading}
+        onChangeText={setText}
+        onSubmitEditing={go}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { readName } from '../../../core/model/names';
+import { Button } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Sheet } from '../../ui/Sheet';
+import { box } from '../../ui/theme';
+
+export function RenameSheet({
+  name,
+  onRename,
+  onClose,
+}: {
+  name: string;
+  onRename(name: string): void;
+  onClose(): void;
+}) {
+  const [text, setText] = useState(name);
+  const reading = readName(text);
+  const save = () => {
+    if (!reading.ok) return;
+    onClose();
+    onRename(reading.value);
+  };
+  return (
+    <Sheet
+      title="Rename run"
+      holdsTyping={text !== name}
+      onClose={onClose}
+      actions={<Button label="Save" kind="primary" disabled={!reading.ok} onPress={save} style={box.grow} />}
+    >
+      <Field
+        label="Run name"
+        autoFocus
+        insist
+        value={text}
+        refusal={reading.ok ? undefined : reading}
+        onChangeText={setText}
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}

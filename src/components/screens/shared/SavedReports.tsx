@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatMoment } from '../../../core/model/dates';
+import type { Report, Run } from '../../../core/model/records';
+import { deleteReport, shareSavedReport } from '../../../core/store/actions/reports';
+import type { State } from '../../../core/store/state';
+import { Button, IconButton } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { ErrorText, Note, Text } from '../../ui/Text';
+import { box } from '../../ui/theme';
+import { useAppDispatch, useAppSelector, useAttempt } from './hooks';
+
+export const useSavedReports = (run: Run): Report[] =>
+  useAppSelector((state: State) => state.library.reports[run.projectId])?.filter(report => report.runId === run.id) ??
+  [];
+
+/** They stay within reach without premium. */
+export function SavedReportsSheet({ run, onClose }: { run: Run; onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const reports = useSavedReports(run);
+  const { attempt, failure } = useAttempt();
+  const [doomed, setDoomed] = useState<Report | null>(null);
+  return (
+    <Sheet title="Saved reports" onClose={onClose}>
+      <ErrorText>{failure}</ErrorText>
+      {reports.length === 0 && <Note>None saved for this run.</Note>}
+      {reports.map(report => {
+        const saved = formatMoment(report.createdAt);
+        return report === doomed ? (
+          <View key={report.id} style={box.wrap}>
+            <Text style={box.grow}>Delete the report of {saved}?</Text>
+            <Button label="Cancel" onPress={() => setDoomed(null)} />
+            <Button label="Delete" kind="danger" onPress={() => dispatch(deleteReport(run, report))} />
+          </View>
+        ) : (
+          <View key={report.id} style={box.row}>
+            <Text style={box.fill}>{saved}</Text>
+            <IconButton
+              icon="share"
+              label={`Share report of ${saved}`}
+              onPress={() => attempt('share the report', () => dispatch(shareSavedReport(run, report)))}
+            />
+            <IconButton icon="delete" label={`Delete report of ${saved}`} onPress={() => setDoomed(report)} />
+          </View>
+        );
+      })}
+    </Sheet>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE, TOUCH } from '../../../config/theme';
+import { flushSaves } from '../../../core/store/actions/account';
+import { Banner } from '../../ui/Banner';
+import { IconButton } from '../../ui/Button';
+import { Note, Text } from '../../ui/Text';
+import { box, themed, useRules } from '../../ui/theme';
+import { useRoutes } from '../routes';
+import { useAppDispatch, useAppSelector } from './hooks';
+
+/** Keeps a field, and the error under it, clear of the footer that rides on the keyboard. */
+export const KEYBOARD_CLEARANCE = 3 * TOUCH;
+
+const useStyles = themed(palette => ({
+  screen: { flex: 1, backgroundColor: palette.paper },
+  header: { minHeight: TOUCH + SPACE.xs },
+  home: { paddingLeft: SPACE.m },
+  footer: { backgroundColor: palette.paper },
+}));
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The first screen, which has no way back. */
+  home?: boolean;
+  children?: ReactNode;
+}
+
+export function BackButton() {
+  const navigation = useRoutes();
+  return <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+export function Header({ title, subtitle, home, children }: HeaderProps) {
+  const styles = useStyles();
+  return (
+    <View style={[box.tightRow, styles.header, home && styles.home, useRules().below]}>
+      {!home && <BackButton />}
+      <View style={box.fill}>
+        <Text type={subtitle ? 'strong' : 'title'} role="heading" aria-level={1} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? <Note numberOfLines={1}>{subtitle}</Note> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function SaveFailure() {
+  const dispatch = useAppDispatch();
+  const failed = useAppSelector(state => state.session.saveFailed);
+  return failed && <Banner severity="danger" text="Could not save, retry" onPress={() => dispatch(flushSaves())} />;
+}
+
+interface Props {
+  header: ReactNode;
+  /** The main action, within reach of the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** Why the last thing that the user asked for did not happen. */
+  failure?: string | null;
+  children: ReactNode;
+}
+
+export function Screen({ header, footer, failure, children }: Props) {
+  const styles = useStyles();
+  const rules = useRules();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      role="main"
+      style={[styles.screen, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+    >
+      {header}
+      <SaveFailure />
+      {failure ? <Banner severity="danger" text={failure} /> : null}
+      <View style={box.fill}>{children}</View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, rules.above]}>
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+export const Footer = ({ children }: { children: ReactNode }) => <View style={[box.wrap, box.bar]}>{children}</View>;
+
+export const Form = ({ children }: { children: ReactNode }) => (
+  <KeyboardAwareScrollView
+    bottomOffset={KEYBOARD_CLEARANCE}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={box.form}
+  >
+    {children}
+  </KeyboardAwareScrollView>
+);

@@ -1,0 +1,99 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { RADIUS, SPACE } from '../../config/theme';
+import { Touch } from './Button';
+import { Note, Text } from './Text';
+import { box, themed } from './theme';
+
+const useStyles = themed(palette => ({
+  group: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.panel },
+  wrapping: { flexWrap: 'wrap' },
+  option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  roomy: { paddingHorizontal: SPACE.m },
+  chosen: { backgroundColor: palette.accentWash, borderColor: palette.accent },
+  track: { width: 52, padding: 3, borderRadius: 16, backgroundColor: palette.border },
+  trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },
+  thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: palette.paper },
+}));
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  disabled?: boolean;
+}
+
+interface Props<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange(value: NoInfer<Value>): void;
+  /** For more options than one line can hold. */
+  wraps?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One of a few, all in view. */
+export function Choice<Value extends string | number>({ label, options, value, onChange, wraps, style }: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, wraps && styles.wrapping, style]}>
+      {options.map(option => (
+        <Touch
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          disabled={option.disabled}
+          onPress={() => onChange(option.value)}
+          style={[styles.option, wraps && styles.roomy, option.value === value && styles.chosen]}
+        >
+          <Text type="label" tone={option.value === value ? 'accent' : 'softInk'} align="center">
+            {option.label}
+          </Text>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+export function LabelledChoice<Value extends string | number>(props: Props<Value>) {
+  return (
+    <View style={box.stack}>
+      <Text type="label">{props.label}</Text>
+      <Choice {...props} />
+    </View>
+  );
+}
+
+/** The whole row is the switch, because the platform's own is too small for a glove. */
+export function Toggle({
+  label,
+  hint,
+  value,
+  onChange,
+}: {
+  label: string;
+  hint: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}) {
+  const styles = useStyles();
+  return (
+    <Touch role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)} style={box.row}>
+      <View style={box.fill}>
+        <Text type="label">{label}</Text>
+        <Note>{hint}</Note>
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touch>
+  );
+}

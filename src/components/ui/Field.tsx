@@ -1,0 +1,143 @@
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { FONTS, RADIUS, SPACE, TOUCH, TYPE } from '../../config/theme';
+import { flipSign } from '../../core/model/numbers';
+import type { Refusal } from '../../core/model/reading';
+import { Button } from './Button';
+import { ErrorText, Note, Text } from './Text';
+import { box, themed, usePalette } from './theme';
+
+const useStyles = themed(palette => ({
+  field: { gap: SPACE.xs },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.s - 2,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: palette.border,
+    backgroundColor: palette.paper,
+  },
+  focused: { borderColor: palette.accent, outlineColor: palette.accent, outlineWidth: 1, outlineStyle: 'solid' },
+  wrong: { borderColor: palette.danger, outlineColor: palette.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    marginVertical: -1,
+    paddingHorizontal: 2,
+    paddingVertical: 0,
+    color: palette.ink,
+    fontFamily: FONTS.regular,
+    fontSize: TYPE.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  figures: { textAlign: 'right', fontFamily: FONTS.strong },
+  lines: { minHeight: 2 * TOUCH, maxHeight: 3 * TOUCH, paddingVertical: SPACE.m, textAlignVertical: 'top' },
+  sign: { paddingHorizontal: 0 },
+}));
+
+/** How long typing must stop before a value that is still in hand is faulted (ms). */
+const PATIENCE = 1500;
+
+/** Follows a field's focus, and holds back its error while the value may be only half typed. */
+export function useFieldState(text: string, refusal: Refusal | undefined, insist = false) {
+  const [focus, setFocus] = useState<'untouched' | 'in' | 'left'>('untouched');
+  const [settledText, setSettledText] = useState<string | null>(null);
+  const waiting = focus === 'in' && refusal !== undefined;
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setSettledText(text), PATIENCE);
+    return () => clearTimeout(timer);
+  }, [waiting, text]);
+
+  const due = refusal?.unfinished ? focus === 'left' || insist : focus !== 'in' || settledText === text;
+  return {
+    focused: focus === 'in',
+    error: due ? refusal?.error : undefined,
+    enter() {
+      setFocus('in');
+      setSettledText(text);
+    },
+    leave: () => setFocus('left'),
+  };
+}
+
+export interface InputProps extends Omit<TextInputProps, 'style' | 'value' | 'onFocus' | 'onBlur'> {
+  /** What a screen reader says. */
+  label: string;
+  value: string;
+  state: ReturnType<typeof useFieldState>;
+  numeric?: boolean;
+  before?: string;
+  unit?: string;
+  onEnter?(): void;
+  onLeave?(): void;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, state, numeric, before, unit, onEnter, onLeave, style, ...props }: InputProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, state.focused && styles.focused, state.error !== undefined && styles.wrong, style]}>
+      {before && <Note aria-hidden>{before}</Note>}
+      <TextInput
+        aria-label={label}
+        aria-invalid={state.error !== undefined}
+        inputMode={numeric ? 'decimal' : 'text'}
+        autoCorrect={!numeric}
+        autoComplete="off"
+        disableFullscreenUI
+        placeholderTextColor={usePalette().softInk}
+        // A negative number is not selected, or retyping it would silently lose the sign.
+        selectTextOnFocus={numeric && !state.focused && /^\d/.test(props.value)}
+        {...props}
+        onFocus={() => {
+          state.enter();
+          onEnter?.();
+        }}
+        onBlur={() => {
+          state.leave();
+          onLeave?.();
+        }}
+        style={[styles.input, numeric && styles.figures, props.multiline && styles.lines]}
+      />
+      {unit && <Note aria-hidden> {unit}</Note>}
+    </View>
+  );
+}
+
+/** Number pads have no minus. */
+export function SignButton({ label, onPress }: { label: string; onPress(): void }) {
+  return <Button label={`Change sign of ${label}`} text="+/−" onPress={onPress} style={useStyles().sign} />;
+}
+
+export interface FieldProps extends Omit<InputProps, 'state'> {
+  onChangeText(text: string): void;
+  refusal?: Refusal;
+  /** Shows the error even of a field that has not been visited. */
+  insist?: boolean;
+  hint?: string;
+  signed?: boolean;
+  /** Controls that stand beside the input. */
+  children?: ReactNode;
+}
+
+/** A label, an input and its error. */
+export function Field({ refusal, insist, hint, signed, style, children, ...props }: FieldProps) {
+  const state = useFieldState(props.value, refusal, insist);
+  return (
+    <View style={[useStyles().field, style]}>
+      <Text type="label">{props.label}</Text>
+      <View style={box.row}>
+        {signed && <SignButton label={props.label} onPress={() => props.onChangeText(flipSign(props.value))} />}
+        <Input returnKeyType={props.multiline ? undefined : 'done'} {...props} state={state} style={box.fill} />
+        {children}
+      </View>
+      <ErrorText>{state.error}</ErrorText>
+      {hint && <Note>{hint}</Note>}
+    </View>
+  );
+}

@@ -1,0 +1,130 @@
+import { useState, type ReactNode } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACE } from '../../config/theme';
+import { Button, IconButton, Touch } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Heading, Text } from './Text';
+import { box, themed } from './theme';
+
+const useStyles = themed(palette => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: 2 * RADIUS,
+    borderTopRightRadius: 2 * RADIUS,
+    backgroundColor: palette.paper,
+  },
+  head: { paddingLeft: SPACE.m, paddingTop: SPACE.xs },
+  item: { gap: SPACE.m },
+}));
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Buttons that stay in view, above the keyboard. */
+  actions?: ReactNode;
+  /** Something has been typed, so a stray touch outside must not close the sheet. */
+  holdsTyping?: boolean;
+  visible?: boolean;
+  onDismiss?(): void;
+}
+
+/** A short task, at the foot of the screen. Mount it to open it. */
+export function Sheet({ title, onClose, children, actions, holdsTyping, visible = true, onDismiss }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      visible={visible}
+      onDismiss={onDismiss}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <View style={box.fill} onStartShouldSetResponder={() => !holdsTyping} onResponderRelease={onClose} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={[box.row, styles.head]}>
+            <Heading type="title" numberOfLines={2} style={box.fill}>
+              {title}
+            </Heading>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={box.form}>
+            {children}
+          </ScrollView>
+          {actions && <View style={[box.wrap, box.padded]}>{actions}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  action: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function Confirm({ title, message, action, onConfirm, onClose }: ConfirmProps) {
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
+  const actions = (
+    <>
+      <Button label="Cancel" onPress={onClose} style={box.grow} />
+      <Button label={action} kind="danger" onPress={confirm} style={box.grow} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} actions={actions}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  destroys?: boolean;
+  /** It replaces the menu with another sheet, instead of closing it. */
+  leadsOn?: boolean;
+}
+
+export function Menu({ title, items, onClose }: { title: string; items: MenuItem[]; onClose(): void }) {
+  const styles = useStyles();
+  const [chosen, setChosen] = useState<MenuItem | null>(null);
+  const act = (item: MenuItem | null) => {
+    if (!item?.leadsOn) onClose();
+    item?.onPress();
+  };
+  // iOS cannot present another sheet, or the keyboard, until this one has gone.
+  const choose = Platform.OS === 'ios' ? setChosen : act;
+  return (
+    <Sheet title={title} onClose={onClose} visible={!chosen} onDismiss={() => act(chosen)}>
+      <View>
+        {items.map(item => (
+          <Touch key={item.label} onPress={() => choose(item)} style={[box.row, styles.item]}>
+            <Icon name={item.icon} tone={item.destroys ? 'danger' : 'accent'} />
+            <Text tone={item.destroys ? 'danger' : 'ink'} style={box.fill}>
+              {item.label}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

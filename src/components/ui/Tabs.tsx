@@ -1,0 +1,48 @@
+import { ScrollView, View } from 'react-native';
+import { SPACE } from '../../config/theme';
+import { Touch } from './Button';
+import type { Option } from './Choice';
+import { Text } from './Text';
+import { box, themed, useRules } from './theme';
+
+const useStyles = themed(palette => ({
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: palette.accent },
+}));
+
+interface Props<Value> {
+  tabs: readonly Option<Value>[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function Tabs<Value extends string>({ tabs, value, onChange }: Props<Value>) {
+  const styles = useStyles();
+  const rules = useRules();
+  return (
+    <View style={[rules.above, rules.below]}>
+      <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false} contentContainerStyle={box.grow}>
+        {tabs.map(tab => (
+          <Touch
+            key={tab.value}
+            role="tab"
+            aria-selected={tab.value === value}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, tab.value === value && styles.chosen]}
+          >
+            <Text type="label" tone={tab.value === value ? 'accent' : 'softInk'}>
+              {tab.label}
+            </Text>
+          </Touch>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
