@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACE } from '../../config/theme';
+import { RADIUS, SPACE, TOUCH } from '../../config/theme';
 import { Text } from './Text';
 import { themed } from './theme';
 
@@ -10,16 +10,17 @@ const SHOWN_MS = 4000;
 const useStyles = themed(palette => ({
   toast: {
     position: 'absolute',
-    left: SPACE.s,
-    right: SPACE.s,
-    padding: SPACE.m,
+    alignSelf: 'center',
+    marginHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
     borderRadius: RADIUS,
     backgroundColor: palette.ink,
     pointerEvents: 'none',
   },
 }));
 
-/** At the top, where neither the keyboard nor the thumb covers it. Touches pass through. */
+/** Under the header, where neither the keyboard nor the thumb covers it. Touches pass through. */
 export function Toast({ notice, onDone }: { notice: { text: string }; onDone(): void }) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.text);
@@ -27,7 +28,7 @@ export function Toast({ notice, onDone }: { notice: { text: string }; onDone(): 
     return () => clearTimeout(timer);
   }, [notice, onDone]);
   return (
-    <View role="status" style={[useStyles().toast, { top: useSafeAreaInsets().top + SPACE.xs }]}>
+    <View role="status" style={[useStyles().toast, { top: useSafeAreaInsets().top + TOUCH + SPACE.m }]}>
       <Text type="label" tone="paper">
         {notice.text}
       </Text>

@@ -1,17 +1,21 @@
 // What is written on the long section, the most important first.
 import { stepSpan } from '../foundation/concrete';
-import { stepsOver } from '../foundation/lookup';
+import { stepsOver, treadsOver } from '../foundation/lookup';
 import { datumName } from '../foundation/tables';
 import type { Result, Step } from '../foundation/types';
 import { clipTo, groundAt } from '../ground/line';
 import { MARK_NAMES } from '../ground/marks';
 import type { KeepClear, Span } from '../model/job';
 import { formatMetres, type Mm } from '../model/units';
-import { xOf, yOf, type Camera } from './camera';
+import { chainageAt, xOf, yOf, type Camera } from './camera';
 import { line, pointer, rectangle, thinOut } from './paths';
 import { LABEL_SIZE, textWidth, type Sheet } from './shapes';
 
+// In pixels.
 const MARKER = 9;
+const CROWDED_LABEL_GAP = 52;
+const SHORTEST_DIMENSION = 20;
+
 const LONGEST_NAME = 16;
 
 const FAILURE_NAMES: Record<string, string> = {
@@ -65,24 +69,50 @@ function drawFailures(sheet: Sheet, { job, warnings }: Result, camera: Camera, v
   sheet.draw('danger', paths.danger);
 }
 
-function drawSteps(sheet: Sheet, steps: readonly Step[], camera: Camera): void {
-  const tips = thinOut(steps, step => xOf(camera, step.chainage), MARKER + 2).map(step => ({
-    step,
-    ...markerTip(camera, step),
-  }));
-  sheet.draw('markers', tips.map(({ x, y }) => pointer(x, y, MARKER)).join(''));
-  for (const { x, y } of tips) sheet.claim({ left: x - 4, right: x + 4, top: y, bottom: y + MARKER });
-  for (const { step, x, y } of tips) {
-    // Leaning towards the higher side keeps the label out of the concrete on a steep run.
-    const lean = step.direction === 'down' ? -10 : 10;
-    sheet.write(formatMetres(step.height), x + lean, y + MARKER + LABEL_SIZE, 'ink');
+/** A label leans towards the higher side, as far as it must to stay under the concrete. */
+function writeHeight(sheet: Sheet, { segments }: Result, step: Step, camera: Camera): boolean {
+  const { x, y } = markerTip(camera, step);
+  const text = formatMetres(step.height);
+  const half = textWidth(text) / 2;
+  const way = step.direction === 'down' ? -1 : 1;
+  return [0, half / 2, half].some(lean => {
+    const lowerEdge = chainageAt(camera, x + way * (lean - half));
+    const [under] = treadsOver(segments, { from: lowerEdge, to: lowerEdge });
+    const isClear = !under || yOf(camera, under.bottomLevel) < y + MARKER + 2;
+    return isClear && sheet.write(text, x + way * lean, y + MARKER + LABEL_SIZE, 'ink');
+  });
+}
+
+/** Steps too close together for a marker each get a tick, and a marker only where there is room for its height. */
+function drawSteps(sheet: Sheet, result: Result, steps: readonly Step[], camera: Camera): void {
+  const room = (MARKER + 3) / camera.xScale;
+  const isApart = (a?: Step, b?: Step) => !a || !b || b.chainage - a.chainage >= room;
+  const alone = new Set(steps.filter((step, at) => isApart(steps[at - 1], step) && isApart(step, steps[at + 1])));
+  let markers = '';
+  let ticks = '';
+  const mark = (step: Step) => {
+    const { x, y } = markerTip(camera, step);
+    markers += pointer(x, y, MARKER);
+    sheet.claim({ left: x - 4, right: x + 4, top: y, bottom: y + MARKER });
+  };
+  alone.forEach(mark);
+  let freeFrom = -Infinity;
+  for (const step of thinOut(steps, ({ chainage }) => xOf(camera, chainage), 3)) {
+    const { x, y } = markerTip(camera, step);
+    const labelled = (alone.has(step) || x > freeFrom) && writeHeight(sheet, result, step, camera);
+    if (labelled) freeFrom = x + CROWDED_LABEL_GAP;
+    if (alone.has(step)) continue;
+    if (labelled) mark(step);
+    else ticks += line(x, y, x, y + 4);
   }
+  sheet.draw('dimensions', ticks);
+  sheet.draw('markers', markers);
 }
 
 function drawOverlaps(sheet: Sheet, steps: readonly Step[], thickness: Mm, camera: Camera): void {
   let path = '';
   for (const step of steps) {
-    if (step.overlap * camera.xScale < textWidth('0.000') * 0.8) continue;
+    if (step.overlap * camera.xScale < SHORTEST_DIMENSION) continue;
     const { from, to } = stepSpan(step);
     const [left, right] = [xOf(camera, from), xOf(camera, to)];
     const y = yOf(camera, Math.max(step.levelBefore, step.levelAfter) + thickness) - 7;
@@ -111,7 +141,12 @@ function drawMarks(sheet: Sheet, { job }: Result, camera: Camera, view: Span): (
 
   const deeper = inView(job.deeper).map(({ mark, left, right }) => {
     const y = yOf(camera, mark.level);
-    const rows = [y + LABEL_SIZE + 4, y - 8, y + 2 * LABEL_SIZE + 16];
+    const rows = [
+      y + 16,
+      y + 26,
+      y + 40,
+      yOf(camera, groundAt(job.points, chainageAt(camera, (left + right) / 2))) + 22,
+    ];
     labels.push(() => rows.some(row => sheet.write(nameOf(mark, MARK_NAMES.deeper), (left + right) / 2, row, 'ink')));
     return line(left, y - 5, left, y + 5) + line(left, y, right, y) + line(right, y - 5, right, y + 5);
   });
@@ -136,7 +171,7 @@ export function annotate(sheet: Sheet, result: Result, camera: Camera, view: Spa
   const markLabels = drawMarks(sheet, result, camera, view);
   drawDatum(sheet, result, camera);
   drawFailures(sheet, result, camera, view);
-  drawSteps(sheet, steps, camera);
+  drawSteps(sheet, result, steps, camera);
   for (const write of markLabels) write();
   drawOverlaps(sheet, steps, result.job.thickness, camera);
 }

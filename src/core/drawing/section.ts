@@ -85,8 +85,12 @@ export function drawSection({ points, result }: Profile, camera: Camera, plot: S
 
   // Closer than this, dots would only thicken the line.
   if (ground.length < plot.width / 5) {
+    const radius = ground.length < plot.width / 14 ? 2.75 : 1.9;
     const dots = thinOut(ground, point => xOf(camera, point.chainage), 3);
-    sheet.draw('points', dots.map(point => dot(xOf(camera, point.chainage), yOf(camera, point.level), 2.75)).join(''));
+    sheet.draw(
+      'points',
+      dots.map(point => dot(xOf(camera, point.chainage), yOf(camera, point.level), radius)).join(''),
+    );
   }
   if (result && annotated) annotate(sheet, result, camera, view);
   return sheet;

@@ -10,7 +10,7 @@ const LINE = 16;
 const ROW_PADDING = 4;
 const HEADING = 40;
 /** Generous widths, so that an estimate of lines is never short. */
-const WIDTHS = { narrow: 6.6, capital: 9, broad: 13 };
+const WIDTHS = { thin: 3.8, narrow: 6.7, capital: 9, broad: 13 };
 
 export interface Column {
   title: string;
@@ -20,11 +20,13 @@ export interface Column {
 }
 
 const widthOf = (letter: string): number =>
-  /[MWmw@%]|[^\p{Script=Latin}\p{P}\p{N}\s]/u.test(letter)
-    ? WIDTHS.broad
-    : /\p{Lu}/u.test(letter)
-      ? WIDTHS.capital
-      : WIDTHS.narrow;
+  /[ .,:;fijlt]/.test(letter)
+    ? WIDTHS.thin
+    : /[MWmw@%]|[^\p{Script=Latin}\p{P}\p{N}\s]/u.test(letter)
+      ? WIDTHS.broad
+      : /\p{Lu}/u.test(letter)
+        ? WIDTHS.capital
+        : WIDTHS.narrow;
 
 export function linesOf(text: string, width: number): number {
   if (text.length * WIDTHS.broad <= width) return 1;

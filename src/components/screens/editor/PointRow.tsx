@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
 
 const LEVEL_ONLY = INPUT_MODES.map(option => ({ ...option, disabled: option.value !== 'level' }));
 
+/** Not shown beside text that carries its own, such as "1 in 40". */
 const AFFIXES = { level: { unit: 'm' }, grade: { unit: '%' }, ratio: { before: '1 in' } };
 
 function selectRow(state: State, id: string, index: number) {
@@ -164,7 +165,12 @@ export const PointRow = memo(function PointRow({ id, index, onMenu }: Props) {
         </Touch>
         <View style={[box.row, styles.right]}>
           <SignControl id={id} name={name} mode={row.inputMode} falls={isNegative(row.inputValue)} />
-          <Input label={`${name} ${row.inputMode}`} {...AFFIXES[row.inputMode]} {...value} style={box.fill} />
+          <Input
+            label={`${name} ${row.inputMode}`}
+            {...(/[%a-z:]/i.test(row.inputValue) ? null : AFFIXES[row.inputMode])}
+            {...value}
+            style={box.fill}
+          />
         </View>
       </View>
       <ErrorText>{value.state.error}</ErrorText>

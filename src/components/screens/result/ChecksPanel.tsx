@@ -1,17 +1,15 @@
 import { atChainage } from '../../../core/model/words';
 import { Text } from '../../ui/Text';
+import { box } from '../../ui/theme';
 import type { PanelProps } from './panel';
 import { Row, Table } from './Table';
 import { WarningLine } from './WarningBanner';
 
-/** The checks, failures first, and then every warning. */
+/** Failures come first. */
 export function ChecksPanel({ result, onGoTo }: PanelProps) {
   const checks = [...result.checks].sort((a, b) => Number(a.passed) - Number(b.passed));
-  const { warnings } = result;
 
   const renderRow = (index: number) => {
-    const warning = warnings[index - checks.length];
-    if (warning) return <WarningLine result={result} warning={warning} onGoTo={onGoTo} />;
     const { id, name, passed, finding, chainage, source } = checks[index];
     return (
       <Row
@@ -29,5 +27,11 @@ export function ChecksPanel({ result, onGoTo }: PanelProps) {
       </Row>
     );
   };
-  return <Table count={checks.length + warnings.length} renderRow={renderRow} />;
+  return <Table count={checks.length} renderRow={renderRow} />;
+}
+
+export function WarningsPanel({ result, onGoTo }: PanelProps) {
+  const renderRow = (index: number) => <WarningLine result={result} warning={result.warnings[index]} onGoTo={onGoTo} />;
+  const head = result.warnings.length === 0 ? <Text style={box.padded}>No warnings.</Text> : undefined;
+  return <Table count={result.warnings.length} renderRow={renderRow} head={head} />;
 }

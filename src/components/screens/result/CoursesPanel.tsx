@@ -45,6 +45,9 @@ export function CoursesPanel({ result, onGoTo }: PanelProps) {
         Shutter to shutter, in {COURSE} mm courses to the {datumName(job)} at {inMetres(job.datum)}. A block is three
         courses.
       </Note>
+      {tops[0].level > job.datum && job.datumMode === 'site' && (
+        <Note>The datum is below the concrete. To count courses up the wall, make the DPC level the datum.</Note>
+      )}
       {offGauge && <Note tone="caution">{offGauge.text}.</Note>}
       {offGauge && (
         <Button

@@ -27,7 +27,9 @@ const CHART_SHARE = 0.36;
 /** A screen on its side and lower than this shows the chart alone. */
 const LOW_SCREEN = 600;
 
-const TAB_OPTIONS = Object.entries(TABS).map(([value, { label }]) => ({ value: value as TabName, label }));
+const ALL_TABS = Object.entries(TABS).map(([value, { label }]) => ({ value: value as TabName, label }));
+/** The list of warnings is reached from their banner. */
+const USUAL_TABS = ALL_TABS.filter(({ value }) => value !== 'warnings');
 
 function ResultHeader() {
   const dispatch = useAppDispatch();
@@ -111,8 +113,8 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
       </View>
       {!chartOnly && (
         <>
-          {result && <WarningBanner result={result} onGoTo={goTo} onShowAll={() => setTab('checks')} />}
-          <Tabs tabs={TAB_OPTIONS} value={tab} onChange={setTab} />
+          {result && <WarningBanner result={result} onGoTo={goTo} onShowAll={() => setTab('warnings')} />}
+          <Tabs tabs={tab === 'warnings' ? ALL_TABS : USUAL_TABS} value={tab} onChange={setTab} />
           <View style={box.fill}>
             {result ? <Panel result={result} selection={selection} onGoTo={goTo} onMark={setMark} /> : <Solving />}
           </View>

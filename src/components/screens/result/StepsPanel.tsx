@@ -33,8 +33,7 @@ export function StepsPanel({ result, selection, onGoTo }: PanelProps) {
       >
         <Facts
           facts={[
-            { name: 'Bottom', value: row.before },
-            { name: 'then', value: row.after },
+            { name: 'Trench bottom', value: `${row.before} → ${row.after}`, double: true },
             { name: 'Overlap', value: row.overlap },
             { name: 'Shutter', value: row.shutter },
           ]}

@@ -1,4 +1,4 @@
-import { ChecksPanel } from './ChecksPanel';
+import { ChecksPanel, WarningsPanel } from './ChecksPanel';
 import { CoursesPanel } from './CoursesPanel';
 import { DigPanel } from './DigPanel';
 import { MarksPanel } from './MarksPanel';
@@ -10,6 +10,7 @@ export const TABS = {
   courses: { label: 'Courses', Panel: CoursesPanel },
   marks: { label: 'Marks', Panel: MarksPanel },
   checks: { label: 'Checks', Panel: ChecksPanel },
+  warnings: { label: 'Warnings', Panel: WarningsPanel },
 };
 
 export type TabName = keyof typeof TABS;
