@@ -1,16 +1,8 @@
+// The inner loops of the search. They count with indices, because iterators are slow without a JIT.
 import type { Mm } from '../../model/units';
 import { indexAt } from './sorted';
 import type { StepKind } from './stepRules';
-
-/** The steps of a part-built layout, the last first. */
-export interface Trail {
-  kind: StepKind;
-  /** Its riser stands here, unless the next step pushes it back. */
-  latest: Mm;
-  stepCount: number;
-  /** Null at the start of the run. */
-  previous: Trail | null;
-}
+import { headStart, type Trail } from './trail';
 
 /** From `from` until the next piece, this trail is the best and scores `base + slope × position`. */
 export interface Piece {
@@ -21,14 +13,13 @@ export interface Piece {
 }
 
 /**
- * The best score on one shelf against a position, as straight pieces in order. A score is the area between the
- * layout so far and the shelf's course, in courses × mm, less the price of its steps. Measured so, it changes at
- * a step and not along a tread. It never falls, since a later position only leaves more room.
+ * The best score on one shelf against a position, as straight pieces in order. A score is the area by which the
+ * layout so far stands above the shelf's course, in courses × mm, less the price of its steps. Measured so, it
+ * changes at a step and not along a tread. A curve never falls, since a later position only leaves more room.
  */
 export type Curve = Piece[];
 
-/** Scores are whole numbers, so a head start of 1 settles an equal score and nothing else. */
-const headStart = (stepCount: number, rivalStepCount: number): number => (stepCount < rivalStepCount ? 1 : 0);
+export const scoreAt = (piece: Piece, position: Mm): number => piece.base + piece.slope * position;
 
 function extend(curve: Curve, from: Mm, base: number, slope: number, trail: Trail): void {
   if (curve.length > 0) {
@@ -39,15 +30,22 @@ function extend(curve: Curve, from: Mm, base: number, slope: number, trail: Trai
   curve.push({ from, base, slope, trail });
 }
 
-/** Raises `curve`, between two positions, to wherever `rival` beats it once moved `delay` further along the run. */
+/**
+ * Raises `curve`, between two positions, wherever `rival` beats it once moved `delay` further along the run.
+ * In a dead heat the curve keeps what it has.
+ */
 export function keepBest(curve: Curve, rival: Curve, delay: Mm, from: Mm, to: Mm): void {
   let position = Math.max(from, rival[0].from + delay);
   if (position > to) return;
-  let rivalIndex = indexAt(rival, position - delay);
   const heldIndex = indexAt(curve, position);
   let held = heldIndex < 0 ? null : curve[heldIndex];
+  // Most rivals end lower than the curve begins.
+  const rivalTop = rival[rival.length - 1];
+  if (held !== null && rivalTop.slope === 0 && rivalTop.base < scoreAt(held, position)) return;
+
   const ahead = curve.splice(heldIndex + 1);
   let aheadIndex = 0;
+  let rivalIndex = indexAt(rival, position - delay);
 
   while (position <= to) {
     const { slope, trail, base: undelayed } = rival[rivalIndex];
@@ -59,6 +57,7 @@ export function keepBest(curve: Curve, rival: Curve, delay: Mm, from: Mm, to: Mm
     if (held === null) {
       extend(curve, position, base, slope, trail);
     } else {
+      // Both are straight until `next`, so the lead changes hands at most once.
       const gain = slope - held.slope;
       const lead = base - held.base + gain * position + headStart(trail.stepCount, held.trail.stepCount);
       const leadAtLast = lead + gain * (next - 1 - position);
@@ -78,8 +77,8 @@ export function keepBest(curve: Curve, rival: Curve, delay: Mm, from: Mm, to: Mm
 }
 
 /**
- * Adds a step. `ready` is the best score with room for its riser at each position up to `to`.
- * The result is the best score on the next shelf with the riser at or before each position.
+ * Builds a step. `ready` is the best score with room for its riser at each position up to `to`.
+ * The result is the best score on the next shelf, with the riser at or before each position.
  */
 export function afterStep(ready: Curve, kind: StepKind, price: number, to: Mm): Curve {
   const { places, rise } = kind;
@@ -90,8 +89,9 @@ export function afterStep(ready: Curve, kind: StepKind, price: number, to: Mm): 
   for (let i = 0; i < ready.length; i++) {
     const piece = ready[i];
     const pieceTo = i + 1 < ready.length ? ready[i + 1].from - 1 : to;
-    const base = piece.base - price;
+    // Scores are now measured from a course `rise` higher, all the way back to the start of the run.
     const slope = piece.slope - rise;
+    const base = piece.base - price;
     const stepCount = piece.trail.stepCount + 1;
 
     for (let p = Math.max(0, indexAt(places, piece.from)); p < places.length && places[p].from <= pieceTo; p++) {
@@ -106,11 +106,20 @@ export function afterStep(ready: Curve, kind: StepKind, price: number, to: Mm): 
         if (score <= toBeat) continue;
         if (base + slope * first <= toBeat) first = Math.floor((toBeat - base) / slope) + 1;
       }
-      best = { kind, latest, stepCount, previous: piece.trail };
+      best = { kind, latest, stepCount, optimistic: piece.trail.optimistic, previous: piece.trail };
       bestScore = score;
       if (first < latest) extend(curve, first, base, slope, best);
       extend(curve, first < latest ? latest + 1 : latest, score, 0, best);
     }
   }
   return curve;
+}
+
+/** Replaces all but the last pieces with one level piece, as high as the highest of those that it replaces. */
+export function summarise(curve: Curve, piecesKept: number): void {
+  const replaced = curve.length - piecesKept;
+  if (replaced < 2) return;
+  const highest = curve[replaced - 1];
+  const base = scoreAt(highest, curve[replaced].from - 1);
+  curve.splice(0, replaced, { from: curve[0].from, base, slope: 0, trail: { ...highest.trail, optimistic: true } });
 }

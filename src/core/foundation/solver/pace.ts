@@ -11,3 +11,7 @@ export function* asPart<Outcome>(task: Task<Outcome>, from: number, to: number):
     yield Math.min(to, from + slice.value * (to - from));
   }
 }
+
+/** Runs one of an unknown number of attempts, counted from 0. Each takes `share` of the progress that is left. */
+export const asAttempt = <Outcome>(task: Task<Outcome>, attempt: number, share: number): Task<Outcome> =>
+  asPart(task, 1 - (1 - share) ** attempt, 1 - (1 - share) ** (attempt + 1));

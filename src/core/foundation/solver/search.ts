@@ -1,94 +1,64 @@
 import type { Task } from '../../model/task';
-import type { Mm } from '../../model/units';
-import { afterStep, keepBest, type Curve, type Trail } from './curve';
-import { dropRangesOff, type RangedShelf } from './dropRanges';
+import { asAttempt } from './pace';
 import type { Shelf } from './shelves';
-import type { StepKind, StepRules } from './stepRules';
+import type { StepRules } from './stepRules';
+import { sweep, type EndCourses } from './sweep';
+import { beats, type Solution, type Trail } from './trail';
 
-/** The courses on which the run may start and end. */
-export interface EndCourses {
-  lowest: number;
-  highest: number;
-}
+const ANY_ENDS: EndCourses = { lowest: -Infinity, highest: Infinity };
 
-export const ANY_ENDS: EndCourses = { lowest: -Infinity, highest: Infinity };
+/** The pieces of a drop's curve that the first sweep keeps in full. It sets the speed, and never the score. */
+const PIECES_KEPT = 16;
+const MORE_PIECES = 4;
 
-/** A whole layout. Its score is the area under the trench bottom, less the price of its steps: more is less dig. */
-export interface Solution {
-  score: number;
-  endCourse: number;
-  trail: Trail;
-}
+/** Shares of the progress: one sweep is nearly always enough, and a closed run usually takes three. */
+const SHARE_PER_SWEEP = 0.95;
+const SHARE_PER_RANGE = 0.4;
 
-interface OpenShelf extends RangedShelf {
-  /** The best ways on to the shelf, by the index of the step that arrives. */
-  arrivals: (Curve | null)[];
-}
-
-export const beats = (solution: Solution, rival: Solution | null): boolean =>
-  rival === null ||
-  solution.score > rival.score ||
-  (solution.score === rival.score && solution.trail.stepCount < rival.trail.stepCount);
-
-/** The best score on a shelf with a tread long enough for `exit` to stand at each position. */
-function readyFor(exit: StepKind, { arrivals }: OpenShelf, from: Mm, to: Mm, { kinds }: StepRules): Curve {
-  const ready: Curve = [];
-  for (let entry = 0; entry < arrivals.length; entry++) {
-    const curve = arrivals[entry];
-    if (curve !== null) keepBest(ready, curve, kinds[entry].treadBefore[exit.index], from, to);
+/**
+ * The best layout with both ends in a range of courses, if there is one. A summary only ever overrates a layout,
+ * so a winner that rests on none is the true best. Otherwise the sweep is repeated in more detail.
+ */
+export function* bestLayout(
+  shelves: readonly Shelf[],
+  rules: StepRules,
+  ends = ANY_ENDS,
+  piecesKept = PIECES_KEPT,
+): Task<Solution | null> {
+  for (let attempt = 0; ; attempt++) {
+    const detail = piecesKept * MORE_PIECES ** attempt;
+    const solution = yield* asAttempt(sweep(shelves, rules, ends, detail), attempt, SHARE_PER_SWEEP);
+    if (!solution?.trail.optimistic) return solution;
   }
-  return ready;
 }
 
-function step(kind: StepKind, source: OpenShelf, target: OpenShelf, from: Mm, to: Mm, rules: StepRules): void {
-  const curve = afterStep(readyFor(kind, source, from, to, rules), kind, rules.price, to);
-  if (curve.length === 0) return;
-  const held = target.arrivals[kind.index];
-  if (held === null) target.arrivals[kind.index] = curve;
-  else keepBest(held, curve, 0, 0, rules.length);
+function startCourseOf({ endCourse, trail }: Solution): number {
+  let course = endCourse;
+  for (let step: Trail | null = trail; step !== null; step = step.previous) course -= step.kind.rise;
+  return course;
 }
 
-export function* bestLayout(shelves: readonly Shelf[], rules: StepRules, ends: EndCourses): Task<Solution | null> {
-  const { climbs, drops, kinds, runEnd, length } = rules;
-  const mayEndOn = ({ course }: Shelf) => course >= ends.lowest && course <= ends.highest;
-  const stack: OpenShelf[] = [];
+/**
+ * The Closed rule. The best layout with both ends anywhere in a range of courses is at least as good as any closed
+ * one in that range. If its ends differ, the range is cut between them, and each part is tried in the same way.
+ */
+export function* bestClosedLayout(shelves: readonly Shelf[], rules: StepRules): Task<Solution | null> {
+  const untried = [ANY_ENDS];
   let best: Solution | null = null;
-  let opened = 0;
-  let closed = 0;
 
-  while (closed < shelves.length) {
-    const top = stack[stack.length - 1];
-    if (opened < shelves.length && (stack.length === 0 || shelves[opened].course > top.shelf.course)) {
-      const shelf = shelves[opened++];
-      const open: OpenShelf = {
-        shelf,
-        dropRanges: dropRangesOff(shelf, stack, rules, ends.highest),
-        arrivals: kinds.map(() => null),
-      };
-      if (shelf.from === 0 && mayEndOn(shelf)) {
-        const trail = { kind: runEnd, latest: 0, stepCount: 0, previous: null };
-        open.arrivals[runEnd.index] = [{ from: 0, base: 0, slope: 0, trail }];
-      }
-      for (const climb of climbs) {
-        if (climb.rise <= stack.length)
-          step(climb, stack[stack.length - climb.rise], open, shelf.from, shelf.to, rules);
-      }
-      stack.push(open);
+  for (let attempt = 0, ends = untried.pop(); ends; attempt++, ends = untried.pop()) {
+    const solution = yield* asAttempt(bestLayout(shelves, rules, ends), attempt, SHARE_PER_RANGE);
+    if (solution === null || !beats(solution, best)) continue;
+
+    const startCourse = startCourseOf(solution);
+    if (startCourse === solution.endCourse) {
+      best = solution;
     } else {
-      stack.pop();
-      closed++;
-      for (let d = 0; d < drops.length; d++) {
-        const { earliest, latest } = top.dropRanges[d];
-        if (earliest <= latest) step(drops[d], top, stack[stack.length + drops[d].rise], earliest, latest, rules);
-      }
-      if (top.shelf.to === length && mayEndOn(top.shelf)) {
-        for (const { base, slope, trail } of readyFor(runEnd, top, length, length, rules)) {
-          const solution = { score: base + (slope + top.shelf.course) * length, endCourse: top.shelf.course, trail };
-          if (beats(solution, best)) best = solution;
-        }
-      }
+      // The answer is usually at or just over the lower end, so the cut starts there and strides up towards half way.
+      const halfWay = Math.floor((startCourse + solution.endCourse) / 2);
+      const cut = Math.min(halfWay, Math.min(startCourse, solution.endCourse) + 2 ** attempt - 1);
+      untried.push({ lowest: ends.lowest, highest: cut }, { lowest: cut + 1, highest: ends.highest });
     }
-    yield (opened + closed) / (2 * shelves.length);
   }
   return best;
 }

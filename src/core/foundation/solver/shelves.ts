@@ -12,7 +12,7 @@ import type { StepRules } from './stepRules';
  */
 export interface Shelf extends Span {
   course: number;
-  /** Where the next shelf of this course starts, or past the end of the run. */
+  /** Where this course next comes under the ceiling, or past the end of the run. */
   nextFrom: Mm;
 }
 
@@ -29,10 +29,12 @@ function* lowestUsefulCourse(ceiling: readonly Limit[], unit: number): Task<numb
   return lowest - (unit - 1);
 }
 
-/** The shelves in the order that they start, the lower first. */
-export function* shelvesUnder(ceiling: readonly Limit[], { length, unit, climbs }: StepRules): Task<Shelf[]> {
+/** The shelves that a tread could lie on, in the order that they start, the lower first. */
+export function* shelvesUnder(ceiling: readonly Limit[], rules: StepRules): Task<Shelf[]> {
+  const { length, unit, climbs, runEnd } = rules;
   const lowest = yield* lowestUsefulCourse(ceiling, unit);
   const highestClimb = climbs[climbs.length - 1].rise;
+  const shortestTread = climbs[0].treadBefore[runEnd.index];
   const shelves: Shelf[] = [];
   const latestOfCourse: Shelf[] = [];
   let top = lowest - 1;
@@ -46,7 +48,10 @@ export function* shelvesUnder(ceiling: readonly Limit[], { length, unit, climbs 
     flightFoot = Math.max(flightFoot, to - course * LEAST_LENGTH_PER_COURSE);
     do {
       if (top > reachable) {
-        latestOfCourse[top-- - lowest].to = from - 1;
+        const shelf = latestOfCourse[top-- - lowest];
+        shelf.to = from - 1;
+        // Any shelves on top of it were shorter still, and have gone already.
+        if (shelf.to - shelf.from < shortestTread) shelves.pop();
       } else if (top < reachable) {
         const shelf = { course: ++top, from, to: length, nextFrom: length + 1 };
         if (top - lowest < latestOfCourse.length) latestOfCourse[top - lowest].nextFrom = from;

@@ -4,12 +4,11 @@ import type { LayoutKind } from '../../model/records';
 import type { Task } from '../../model/task';
 import type { Layout, Tread } from '../types';
 import { ceilingOf } from './ceiling';
-import { bestClosedLayout } from './closedRun';
-import type { Trail } from './curve';
 import { asPart, PASSES_PER_PAUSE } from './pace';
-import { ANY_ENDS, bestLayout, type Solution } from './search';
+import { bestClosedLayout, bestLayout } from './search';
 import { shelvesUnder } from './shelves';
 import { stepRulesFor, type StepRules } from './stepRules';
+import type { Solution, Trail } from './trail';
 
 /** Walks the trail back from the end of the run, standing each riser as late as the one after it allows. */
 function* treadsOf(solution: Solution, job: Job, rules: StepRules): Task<Layout> {
@@ -34,7 +33,7 @@ export function* solve(job: Job, kind: LayoutKind): Task<Layout> {
   const rules = yield* stepRulesFor(job, kind);
   const ceiling = yield* asPart(ceilingOf(job), 0, 0.05);
   const shelves = yield* asPart(shelvesUnder(ceiling, rules), 0.05, 0.1);
-  const search = job.closed ? bestClosedLayout(shelves, rules) : bestLayout(shelves, rules, ANY_ENDS);
+  const search = job.closed ? bestClosedLayout(shelves, rules) : bestLayout(shelves, rules);
   const solution = yield* asPart(search, 0.1, 1);
   if (solution === null) throw new Error('The solver found no layout, though a level trench keeps every rule.');
   return yield* treadsOf(solution, job, rules);

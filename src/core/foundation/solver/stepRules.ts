@@ -8,15 +8,17 @@ import { clearPlaces, keepClearLengths } from './keepClear';
 
 /** A step of one height and direction. Throughout the solver, positions are measured from the start of the run. */
 export interface StepKind {
-  /** Its place in `StepRules.kinds`. */
+  /** Numbers the kinds from 0, for the lists below. */
   index: number;
   /** In courses, walking up the chainage: negative for a drop. */
   rise: number;
   overlap: Mm;
   /** Where Keep clear lets its riser stand, in order. */
   places: readonly Span[];
-  /** The shortest tread between this step and the next, by the next one's index. */
+  /** The shortest tread between this step and the next, by the next one's index. Equal lists are one array. */
   treadBefore: readonly Mm[];
+  /** Whether that tread is long enough for this step to be one unit higher, if the Height rule allows it. */
+  roomToGrow: readonly boolean[];
 }
 
 export interface StepRules {
@@ -31,7 +33,6 @@ export interface StepRules {
   climbs: readonly StepKind[];
   /** The lowest first. */
   drops: readonly StepKind[];
-  kinds: readonly StepKind[];
 }
 
 type Shape = Pick<StepKind, 'rise' | 'overlap'>;
@@ -48,6 +49,7 @@ export function* stepRulesFor(job: Job, layout: LayoutKind): Task<StepRules> {
   const { heightUnit, shortestSegment, stepPrice } = LAYOUTS[layout];
   const start = job.points[0].chainage;
   const length = job.points[job.points.length - 1].chainage - start;
+  const unit = heightUnit / COURSE;
 
   const shapes: Shape[] = [{ rise: 0, overlap: 0 }];
   for (let height = heightUnit; height <= job.maxStep; height += heightUnit) {
@@ -59,22 +61,25 @@ export function* stepRulesFor(job: Job, layout: LayoutKind): Task<StepRules> {
   const kinds: StepKind[] = [];
   for (const shape of shapes) {
     yield 0;
+    const treads = shapes.map(next => shortestTread(shape, next, shortestSegment));
+    const alike = kinds.find(kind => kind.treadBefore.every((tread, next) => tread === treads[next]));
+    const higher = shapes.find(({ rise }) => rise === shape.rise + Math.sign(shape.rise) * unit);
     kinds.push({
       index: kinds.length,
       rise: shape.rise,
       overlap: shape.overlap,
       places: clearPlaces(keepClear, shape.rise, shape.overlap, length),
-      treadBefore: shapes.map(next => shortestTread(shape, next, shortestSegment)),
+      treadBefore: alike?.treadBefore ?? treads,
+      roomToGrow: shapes.map((next, n) => !!higher && shortestTread(higher, next, shortestSegment) === treads[n]),
     });
   }
 
   return {
     length,
-    unit: heightUnit / COURSE,
+    unit,
     price: stepPrice / COURSE,
     runEnd: kinds[0],
     climbs: kinds.filter(kind => kind.rise > 0),
     drops: kinds.filter(kind => kind.rise < 0),
-    kinds,
   };
 }
