@@ -76,6 +76,13 @@ describe('awkward ground', () => {
     expect(treads(ground('0 2049, 5000 2049'))).toEqual(['0: 975']);
   });
 
+  test('a ridge takes a tread if it is as wide as the overlap, and not if it is a millimetre less', () => {
+    const ridge = (width: number) =>
+      ground(`0 10000, 999 10000, 1000 10075, ${1000 + width} 10075, ${1001 + width} 10000, 3000 10000`);
+    expect(treads(ridge(300))).toEqual(['0: 9000', '1000: 9075', '1300: 9000']);
+    expect(treads(ridge(299))).toEqual(['0: 9000']);
+  });
+
   const awkward: [string, Job][] = [
     ['a 1 mm run', ground('500 10000, 501 9000')],
     ['a cliff', ground('0 11500, 2500 11500, 2501 10000, 4000 10000')],

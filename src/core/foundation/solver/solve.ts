@@ -8,6 +8,7 @@ import { asPart, PASSES_PER_PAUSE } from './pace';
 import { bestClosedLayout, bestLayout } from './search';
 import { shelvesUnder } from './shelves';
 import { stepRulesFor, type StepRules } from './stepRules';
+import { highestStepToTry } from './tallSteps';
 import type { Solution, Trail } from './trail';
 
 /** Walks the trail back from the end of the run, standing each riser as late as the one after it allows. */
@@ -30,9 +31,11 @@ function* treadsOf(solution: Solution, job: Job, rules: StepRules): Task<Layout>
 
 /** The best layout of this kind for a valid job. docs/solver.md explains the method. */
 export function* solve(job: Job, kind: LayoutKind): Task<Layout> {
-  const rules = yield* stepRulesFor(job, kind);
+  let rules = yield* stepRulesFor(job, kind);
   const ceiling = yield* asPart(ceilingOf(job), 0, 0.05);
   const shelves = yield* asPart(shelvesUnder(ceiling, rules), 0.05, 0.1);
+  const maxStep = highestStepToTry(job, kind, shelves.length);
+  if (maxStep < job.maxStep) rules = yield* asPart(stepRulesFor({ ...job, maxStep }, kind), 0.1, 0.1);
   const search = job.closed ? bestClosedLayout(shelves, rules) : bestLayout(shelves, rules);
   const solution = yield* asPart(search, 0.1, 1);
   if (solution === null) throw new Error('The solver found no layout, though a level trench keeps every rule.');

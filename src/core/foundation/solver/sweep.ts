@@ -6,6 +6,9 @@ import type { Shelf } from './shelves';
 import type { StepKind, StepRules } from './stepRules';
 import { beats, type Solution } from './trail';
 
+/** In shelves and steps. The slowest of them, with the highest steps down a cliff, takes about 0.2 ms without a JIT. */
+const WORK_PER_PAUSE = 8;
+
 /** The courses on which the run may start and end. */
 export interface EndCourses {
   lowest: number;
@@ -64,10 +67,11 @@ export function* sweep(
   const open: OpenShelf[] = [];
   let best: Solution | null = null;
   let started = 0;
+  let work = 0;
 
   for (let event = 0; event < 2 * shelves.length; event++) {
     const progress = event / (2 * shelves.length);
-    yield progress;
+    if (++work % WORK_PER_PAUSE === 0) yield progress;
 
     if (started < shelves.length && (started === 0 || shelves[started].course > open[open.length - 1].course)) {
       const { course, from, to, nextFrom } = shelves[started];
@@ -77,7 +81,7 @@ export function* sweep(
       for (let c = 0; c < climbs.length && climbs[c].rise <= open.length; c++) {
         const ready = readyFor(climbs[c], open[open.length - climbs[c].rise], from, to);
         arrive(shelf, climbs[c], afterStep(ready, climbs[c], price, to));
-        yield progress;
+        if (++work % WORK_PER_PAUSE === 0) yield progress;
       }
       open.push(shelf);
     } else {
@@ -89,7 +93,7 @@ export function* sweep(
         const curve = afterStep(readyFor(drops[d], shelf, earliest, latest), drops[d], price, latest);
         summarise(curve, piecesKept);
         arrive(open[open.length + drops[d].rise], drops[d], curve);
-        yield progress;
+        if (++work % WORK_PER_PAUSE === 0) yield progress;
       }
       const solution = shelf.to === length && mayEndOn(shelf) ? endOn(shelf, rules) : null;
       if (solution && beats(solution, best)) best = solution;
