@@ -24,6 +24,11 @@
         margin: 0;
         overflow: hidden;
       }
+      /* A covered screen keeps its size, as on a phone. With none, a virtualised list would draw every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

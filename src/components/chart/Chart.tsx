@@ -1,7 +1,7 @@
-import { useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
+import { memo, useImperativeHandle, useLayoutEffect, useMemo, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { drawAxes, plotWithin } from '../../core/drawing/axes';
 import { showChainage, transformBetween, xOf, zoomAbout, type Camera, type Size } from '../../core/drawing/camera';
 import { describeProfile, type Profile } from '../../core/drawing/profile';
@@ -9,10 +9,9 @@ import { drawSection } from '../../core/drawing/section';
 import { drawSelection, selectionUnder, spotUnder, type Selection } from '../../core/drawing/selection';
 import type { Mm } from '../../core/model/units';
 import { chartStyles, Paint } from './Paint';
+import { Surface } from './Surface';
 import { useCamera } from './useCamera';
-import { useChartGestures } from './useChartGestures';
 import { useSize } from './useSize';
-import { useWheel } from './useWheel';
 
 export interface ChartControls {
   zoom(factor: number): void;
@@ -42,61 +41,60 @@ function MovingLayer({ painted, live, size, children }: LayerProps) {
 }
 
 /** The scales are wrong while the section is being moved, so they fade until it is redrawn. */
-function FadingLayer({ painted, live, size, children }: LayerProps) {
+const Axes = memo(function Axes({ painted, live, size }: Omit<LayerProps, 'children'>) {
   const faded = useAnimatedStyle(() => {
     const { left, top, xScale } = live.get();
     return { opacity: left === painted.left && top === painted.top && xScale === painted.xScale ? 1 : 0.25 };
   }, [painted, live]);
-  return <Animated.View style={[chartStyles.layer, size, faded]}>{children}</Animated.View>;
-}
+  return (
+    <Animated.View style={[chartStyles.layer, size, faded]}>
+      <Paint layer={drawAxes(painted, size, true)} size={size} />
+    </Animated.View>
+  );
+});
 
 function SizedChart({ points, result, selection, onSelect, controls, size }: Props & { size: Size }) {
   const profile = useMemo(() => ({ points, result }), [points, result]);
   const plot = useMemo(() => plotWithin(size, true), [size]);
   const { stage, camera, moveTo } = useCamera(profile, plot);
   const section = useMemo(() => drawSection(profile, camera, plot, true), [profile, camera, plot]);
-  const axes = useMemo(() => drawAxes(camera, size, true), [camera, size]);
 
-  const cursorX = selection && xOf(camera, selection.chainage);
-  const { gesture, live } = useChartGestures(stage, camera, selection?.kind === 'spot' ? cursorX : null, {
-    onSettle: moveTo,
-    onTap: (x, y) => result && onSelect(selectionUnder(result, camera, x, y)),
-    onRead: x => result && onSelect(spotUnder(result, camera, x)),
-    onFit: () => {
+  const selectedX = selection && xOf(camera, selection.chainage);
+  const spotX = selection?.kind === 'spot' ? selectedX : null;
+  const live = useSharedValue(camera);
+  const cursorX = useSharedValue(spotX);
+  useLayoutEffect(() => live.set(camera), [live, camera]);
+  useLayoutEffect(() => cursorX.set(spotX), [cursorX, spotX]);
+
+  // They keep their identity, so that an edit does not set the gestures up again.
+  const handlers = {
+    onZoom: useLatestCallback((factor: number, x: number, y: number) => moveTo(zoomAbout(camera, stage, factor, x, y))),
+    onSettle: useLatestCallback(moveTo),
+    onTap: useLatestCallback((x: number, y: number) => result && onSelect(selectionUnder(result, camera, x, y))),
+    onRead: useLatestCallback((x: number) => result && onSelect(spotUnder(result, camera, x))),
+    onFit: useLatestCallback(() => {
       onSelect(null);
       moveTo(null);
-    },
-  });
-
-  const surface = useRef<View>(null);
-  const zoomAt = (factor: number, x: number, y: number) => moveTo(zoomAbout(camera, stage, factor, x, y));
-  useWheel(surface, zoomAt);
+    }),
+  };
+  const focusX = selectedX !== null && selectedX >= 0 && selectedX <= plot.width ? selectedX : plot.width / 2;
   useImperativeHandle(controls, () => ({
-    zoom: factor =>
-      zoomAt(
-        factor,
-        cursorX !== null && cursorX >= 0 && cursorX <= plot.width ? cursorX : plot.width / 2,
-        plot.height / 2,
-      ),
+    zoom: factor => handlers.onZoom(factor, focusX, plot.height / 2),
     fit: () => moveTo(null),
     show: chainage => moveTo(showChainage(camera, stage, chainage)),
   }));
 
-  // A new key for each camera swaps the moved picture for the sharp one in a single frame.
-  const cameraKey = Object.values(camera).join();
   return (
     <>
-      <GestureDetector gesture={gesture}>
-        <View ref={surface} collapsable={false} testID="plot" style={[chartStyles.plot, plot]}>
-          <MovingLayer key={cameraKey} painted={camera} live={live} size={plot}>
-            <Paint layer={section} size={plot} />
-            {result && selection && <Paint layer={drawSelection(result, selection, camera, plot)} size={plot} />}
-          </MovingLayer>
-        </View>
-      </GestureDetector>
-      <FadingLayer painted={camera} live={live} size={size}>
-        <Paint layer={axes} size={size} />
-      </FadingLayer>
+      <View style={[chartStyles.plot, plot]}>
+        {/* A new key for each camera swaps the moved picture for the sharp one in a single frame. */}
+        <MovingLayer key={Object.values(camera).join()} painted={camera} live={live} size={plot}>
+          <Paint layer={section} size={plot} />
+          {result && selection && <Paint layer={drawSelection(result, selection, camera, plot)} size={plot} />}
+        </MovingLayer>
+      </View>
+      <Axes painted={camera} live={live} size={size} />
+      <Surface stage={stage} live={live} cursorX={cursorX} {...handlers} />
     </>
   );
 }

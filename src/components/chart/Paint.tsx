@@ -4,7 +4,7 @@ import Svg, { Path, Text } from 'react-native-svg';
 import { FONTS } from '../../config/theme';
 import { AXES } from '../../core/drawing/axes';
 import type { Size } from '../../core/drawing/camera';
-import { LABEL_SIZE, paintOf, type Layer } from '../../core/drawing/shapes';
+import { LABEL_SIZE, paintOf, type Label, type Layer, type Shape } from '../../core/drawing/shapes';
 import { usePalette } from '../ui/theme';
 
 export const chartStyles = StyleSheet.create({
@@ -12,26 +12,27 @@ export const chartStyles = StyleSheet.create({
   plot: { position: 'absolute', left: AXES.left, top: 0, overflow: 'hidden' },
 });
 
+const PaintedShape = memo(function PaintedShape({ pen, path }: Shape) {
+  return <Path d={path} {...paintOf(pen, usePalette())} />;
+});
+
+const PaintedLabel = memo(function PaintedLabel({ x, y, text, colour }: Label) {
+  return (
+    <Text x={x} y={y} fill={usePalette()[colour]} fontFamily={FONTS.regular} fontSize={LABEL_SIZE} textAnchor="middle">
+      {text}
+    </Text>
+  );
+});
+
 /** Paints one layer of a drawing, at exactly the size of its view. */
 export const Paint = memo(function Paint({ layer, size }: { layer: Layer; size: Size }) {
-  const palette = usePalette();
   return (
     <Svg {...size} style={chartStyles.layer} aria-hidden>
-      {layer.shapes.map(({ pen, path }, index) => (
-        <Path key={index} d={path} {...paintOf(pen, palette)} />
+      {layer.shapes.map(shape => (
+        <PaintedShape key={shape.pen} {...shape} />
       ))}
-      {layer.labels.map(({ x, y, text, colour }, index) => (
-        <Text
-          key={index}
-          x={x}
-          y={y}
-          fill={palette[colour]}
-          fontFamily={FONTS.regular}
-          fontSize={LABEL_SIZE}
-          textAnchor="middle"
-        >
-          {text}
-        </Text>
+      {layer.labels.map((label, index) => (
+        <PaintedLabel key={index} {...label} />
       ))}
     </Svg>
   );

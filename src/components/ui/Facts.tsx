@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../config/theme';
 import { Note, Text } from './Text';
@@ -16,23 +17,30 @@ const styles = StyleSheet.create({
   fact: { justifyContent: 'flex-end' },
 });
 
+const Cell = memo(function Cell({ name, value, flag, double, width }: Fact & { width: number }) {
+  const share = double ? 2 : 1;
+  return (
+    <View style={[styles.fact, { flexGrow: share, flexBasis: share * width }]}>
+      <Note align="right">{name}</Note>
+      <Text type="strong" align="right" tone={flag ? 'danger' : 'ink'}>
+        {value}
+      </Text>
+      {flag && (
+        <Note align="right" tone="danger">
+          {flag}
+        </Note>
+      )}
+    </View>
+  );
+});
+
 /** Named figures side by side. They are set to the right, so that decimal points line up from row to row. */
 export function Facts({ facts, width = 76 }: { facts: readonly Fact[]; width?: number }) {
-  const basis = width * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.facts}>
-      {facts.map(({ name, value, flag, double }, index) => (
-        <View key={index} style={[styles.fact, { flexGrow: double ? 2 : 1, flexBasis: double ? 2 * basis : basis }]}>
-          <Note align="right">{name}</Note>
-          <Text type="strong" align="right" tone={flag ? 'danger' : 'ink'}>
-            {value}
-          </Text>
-          {flag && (
-            <Note align="right" tone="danger">
-              {flag}
-            </Note>
-          )}
-        </View>
+      {facts.map((fact, index) => (
+        <Cell key={index} {...fact} width={width * fontScale} />
       ))}
     </View>
   );

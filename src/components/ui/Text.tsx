@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, type Palette } from '../../config/theme';
 import { themed } from './theme';
@@ -22,9 +23,9 @@ const useTones = themed(({ ink, softInk, accent, onAccent, danger, caution, pape
   paper: { color: paper },
 }));
 
-export function Text({ type = 'body', tone = 'ink', align, style, ...props }: Props) {
+export const Text = memo(function Text({ type = 'body', tone = 'ink', align, style, ...props }: Props) {
   return <NativeText {...props} style={[styles[type], useTones()[tone], align && styles[align], style]} />;
-}
+});
 
 export const Note = (props: Props) => <Text type="note" tone="softInk" {...props} />;
 export const Heading = (props: Props) => <Text type="strong" role="heading" aria-level={2} {...props} />;

@@ -90,7 +90,9 @@ export class Sheet implements Layer {
   constructor(readonly size: Size) {}
 
   draw(pen: PenName, path: string): void {
-    if (path) this.shapes.push({ pen, path });
+    const shape = this.shapes.find(other => other.pen === pen);
+    if (shape) shape.path += path;
+    else if (path) this.shapes.push({ pen, path });
   }
 
   /** Takes a space if it is free, and says whether it was. */

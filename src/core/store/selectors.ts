@@ -1,5 +1,7 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { withEdits } from '../foundation/calculate';
+import { stepIndexAt } from '../foundation/lookup';
+import { usersMarks } from '../ground/marks';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
@@ -81,4 +83,13 @@ export const selectEdits = derive(
 export const selectResult = derive(
   [state => selectOptimalResults(state)[selectLayoutKind(state)], selectEdits],
   (optimal, edits) => (optimal ? withEdits(optimal, edits) : null),
+);
+
+export const selectUsersMarks = derive([selectJob], job => (job ? usersMarks(job) : []));
+
+export const selectSelection = (state: State) => state.view.selection;
+
+/** The index of the selected step, or -1. */
+export const selectSelectedStep = derive([selectResult, selectSelection], (result, selection) =>
+  result && selection?.kind === 'step' ? stepIndexAt(result.steps, selection.chainage) : -1,
 );

@@ -6,6 +6,7 @@ import { library } from './library';
 import type { Saver } from './saver';
 import { session } from './session';
 import { solvedReducer } from './solved';
+import { view } from './view';
 
 export const rootReducer = combineReducers({
   session: session.reducer,
@@ -13,6 +14,7 @@ export const rootReducer = combineReducers({
   draft: draftReducer,
   hand: hand.reducer,
   solved: solvedReducer,
+  view: view.reducer,
 });
 
 export type State = ReturnType<typeof rootReducer>;

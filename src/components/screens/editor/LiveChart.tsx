@@ -53,7 +53,11 @@ export function LiveChart() {
       {shown ? (
         <>
           <SmallChart {...shown} marked={marked} style={[box.fill, stale && styles.stale]} />
-          {status && <Note style={styles.tag}>{status}</Note>}
+          {status && (
+            <Note testID="chart-status" style={styles.tag}>
+              {status}
+            </Note>
+          )}
         </>
       ) : (
         <Note align="center">The profile is drawn from two points.</Note>

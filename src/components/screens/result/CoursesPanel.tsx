@@ -10,36 +10,41 @@ import { Facts } from '../../ui/Facts';
 import { Note } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppDispatch } from '../shared/hooks';
-import type { PanelProps } from './panel';
-import { Row, Table } from './Table';
+import { useFromResult, useResult, type PanelProps, type RowProps } from './panel';
+import { Entry, Table } from './Table';
 
-export function CoursesPanel({ result, onGoTo }: PanelProps) {
+function CourseRow({ index, onGoTo }: RowProps) {
+  const row = useFromResult(result => {
+    const top = result.tops[index];
+    return top && { ...courseRow(result, index), middle: Math.round((top.from + top.to) / 2) };
+  });
+  if (!row) return null;
+  return (
+    <Entry
+      testID={`course-${index + 1}`}
+      title={`Ch ${row.from} to ${row.to}`}
+      aside={row.blockwork}
+      note={row.corners}
+      onPress={() => onGoTo(row.middle)}
+    >
+      <Facts
+        facts={[
+          { name: 'Top of concrete', value: row.level },
+          { name: `Courses ${row.side}`, value: row.courses },
+        ]}
+      />
+    </Entry>
+  );
+}
+
+function Head() {
   const dispatch = useAppDispatch();
+  const result = useResult();
+  if (!result) return null;
   const { job, tops, warnings } = result;
   const offGauge = warnings.find(warning => warning.cause === 'gauge');
   const onGauge = thicknessOnGauge(job.thickness);
-
-  const renderRow = (index: number) => {
-    const { from, to, level, courses, side, blockwork, corners } = courseRow(result, index);
-    return (
-      <Row
-        testID={`course-${index + 1}`}
-        title={`Ch ${from} to ${to}`}
-        aside={blockwork}
-        note={corners}
-        onPress={() => onGoTo(Math.round((tops[index].from + tops[index].to) / 2))}
-      >
-        <Facts
-          facts={[
-            { name: 'Top of concrete', value: level },
-            { name: `Courses ${side}`, value: courses },
-          ]}
-        />
-      </Row>
-    );
-  };
-
-  const head = (
+  return (
     <View style={[box.bar, box.stack]}>
       <Note>
         Shutter to shutter, in {COURSE} mm courses to the {datumName(job)} at {inMetres(job.datum)}. A block is three
@@ -57,5 +62,8 @@ export function CoursesPanel({ result, onGoTo }: PanelProps) {
       )}
     </View>
   );
-  return <Table count={tops.length} renderRow={renderRow} head={head} />;
 }
+
+export const CoursesPanel = (props: PanelProps) => (
+  <Table {...props} count={useFromResult(({ tops }) => tops.length)} Row={CourseRow} Head={Head} />
+);

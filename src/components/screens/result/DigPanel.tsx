@@ -9,40 +9,42 @@ import { Facts } from '../../ui/Facts';
 import { Note, Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppSelector } from '../shared/hooks';
-import type { PanelProps } from './panel';
+import { useFromResult, type PanelProps, type RowProps } from './panel';
 import { staffFacts, useCollimation } from './staff';
 import { StaffSheet } from './StaffSheet';
-import { Row, Table } from './Table';
+import { Entry, Table } from './Table';
 
-export function DigPanel({ result, onGoTo }: PanelProps) {
+function DigRow({ index, onGoTo }: RowProps) {
+  const collimation = useCollimation();
+  const row = useFromResult(
+    result => result.segments[index] && { ...result.segments[index], ...digRow(result, index) },
+  );
+  if (!row) return null;
+  const staff = staffFacts(collimation, row.bottomLevel, row.topLevel);
+  return (
+    <Entry
+      testID={`dig-${index + 1}`}
+      title={`Ch ${row.from} to ${row.to}`}
+      note={row.corners}
+      onPress={() => onGoTo(Math.round((row.startCh + row.endCh) / 2))}
+    >
+      <Facts
+        facts={[
+          { name: 'Bottom', value: row.bottom },
+          { name: 'Depth at start', value: row.startDepth },
+          { name: 'Depth at end', value: row.endDepth },
+        ]}
+      />
+      {staff.length > 0 && <Facts facts={staff} />}
+    </Entry>
+  );
+}
+
+function Head() {
   const setup = useAppSelector(state => selectRun(state).staff);
   const collimation = useCollimation();
   const [settingUp, setSettingUp] = useState(false);
-
-  const renderRow = (index: number) => {
-    const { startCh, endCh, bottomLevel, topLevel } = result.segments[index];
-    const { from, to, bottom, startDepth, endDepth, corners } = digRow(result, index);
-    const staff = staffFacts(collimation, bottomLevel, topLevel);
-    return (
-      <Row
-        testID={`dig-${index + 1}`}
-        title={`Ch ${from} to ${to}`}
-        note={corners}
-        onPress={() => onGoTo(Math.round((startCh + endCh) / 2))}
-      >
-        <Facts
-          facts={[
-            { name: 'Bottom', value: bottom },
-            { name: 'Depth at start', value: startDepth },
-            { name: 'Depth at end', value: endDepth },
-          ]}
-        />
-        {staff.length > 0 && <Facts facts={staff} />}
-      </Row>
-    );
-  };
-
-  const head = (
+  return (
     <View style={[box.row, box.bar]}>
       <View style={box.fill}>
         {setup && collimation !== null ? (
@@ -55,12 +57,11 @@ export function DigPanel({ result, onGoTo }: PanelProps) {
         )}
       </View>
       <Button label="Set up staff readings" text="Set up" onPress={() => setSettingUp(true)} />
+      {settingUp && <StaffSheet setup={setup} onClose={() => setSettingUp(false)} />}
     </View>
   );
-  return (
-    <>
-      <Table count={result.segments.length} renderRow={renderRow} head={head} />
-      {settingUp && <StaffSheet setup={setup} onClose={() => setSettingUp(false)} />}
-    </>
-  );
 }
+
+export const DigPanel = (props: PanelProps) => (
+  <Table {...props} count={useFromResult(({ segments }) => segments.length)} Row={DigRow} Head={Head} />
+);

@@ -11,12 +11,13 @@ import { countOf, signed } from '../../../core/model/words';
 import { nudge, resetToOptimal } from '../../../core/store/actions/layout';
 import { redo, undo } from '../../../core/store/draft';
 import { selectCanRedo, selectCanUndo, selectEdits } from '../../../core/store/selectors';
-import type { Thunk } from '../../../core/store/state';
+import type { State, Thunk } from '../../../core/store/state';
 import { Button, Touch } from '../../ui/Button';
-import { Icon, type IconName } from '../../ui/Icon';
+import { Icon } from '../../ui/Icon';
 import { Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
+import { useResult } from './panel';
 
 const styles = StyleSheet.create({
   tool: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
@@ -25,25 +26,42 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingVertical: SPACE.xs },
 });
 
-const ACTIONS = {
-  down: { label: 'Nudge down', text: 'Down', act: nudge(-1) },
-  up: { label: 'Nudge up', text: 'Up', act: nudge(1) },
-  undo: { label: 'Undo', text: 'Undo', act: dispatch => dispatch(undo()) },
-  redo: { label: 'Redo', text: 'Redo', act: dispatch => dispatch(redo()) },
-} satisfies Partial<Record<IconName, { label: string; text: string; act: Thunk }>>;
+interface Action {
+  label: string;
+  text: string;
+  act: Thunk;
+  isPossible(state: State): boolean;
+}
 
-const Tool = memo(function Tool({ name, enabled }: { name: keyof typeof ACTIONS; enabled: boolean }) {
+const ACTIONS: Record<'down' | 'up' | 'undo' | 'redo', Action> = {
+  down: {
+    label: 'Nudge down',
+    text: 'Down',
+    act: nudge(-1),
+    isPossible: state => selectEdits(state).nudgeOffset > -LIMITS.nudge,
+  },
+  up: {
+    label: 'Nudge up',
+    text: 'Up',
+    act: nudge(1),
+    isPossible: state => selectEdits(state).nudgeOffset < LIMITS.nudge,
+  },
+  undo: { label: 'Undo', text: 'Undo', act: dispatch => dispatch(undo()), isPossible: selectCanUndo },
+  redo: { label: 'Redo', text: 'Redo', act: dispatch => dispatch(redo()), isPossible: selectCanRedo },
+};
+
+function Tool({ name }: { name: keyof typeof ACTIONS }) {
   const dispatch = useAppDispatch();
-  const { label, text, act } = ACTIONS[name];
+  const { label, text, act, isPossible } = ACTIONS[name];
   return (
-    <Touch aria-label={label} disabled={!enabled} onPress={() => dispatch(act as Thunk)} style={styles.tool}>
+    <Touch aria-label={label} disabled={!useAppSelector(isPossible)} onPress={() => dispatch(act)} style={styles.tool}>
       <Icon name={name} />
       <Text type="label" tone="accent">
         {text}
       </Text>
     </Touch>
   );
-});
+}
 
 /** What the last edit did, once its result is in. */
 function useEffectOfEdit(result: Result | null): string | null {
@@ -52,36 +70,46 @@ function useEffectOfEdit(result: Result | null): string | null {
   return result ? last.effect : null;
 }
 
-export function EditBar({ result }: { result: Result | null }) {
+const ResetButton = memo(function ResetButton() {
   const dispatch = useAppDispatch();
+  return <Button label="Reset to optimal" kind="plain" onPress={() => dispatch(resetToOptimal())} />;
+});
+
+function EffectLine() {
   const rules = useRules();
   const edits = useAppSelector(selectEdits);
-  const effect = useEffectOfEdit(result);
-  const { nudgeOffset, removedStepIds } = edits;
-  const offset = nudgeOffset === 0 ? '0' : signed(formatMetres(nudgeOffset * COURSE));
-  const removed = removedStepIds.length > 0 ? `${countOf(removedStepIds.length, 'step')} removed` : 'Nudged';
+  const effect = useEffectOfEdit(useResult());
+  const removed = edits.removedStepIds.length;
+  if (effect === null && !hasEdits(edits)) return null;
   return (
-    <>
-      {(effect !== null || hasEdits(edits)) && (
-        <View style={[box.tightRow, styles.effect, rules.panel]}>
-          <Note role="status" tone="ink" style={styles.words}>
-            {effect ?? removed}
-          </Note>
-          {hasEdits(edits) && (
-            <Button label="Reset to optimal" kind="plain" onPress={() => dispatch(resetToOptimal())} />
-          )}
-        </View>
-      )}
-      <View style={box.tightRow}>
-        <Tool name="down" enabled={nudgeOffset > -LIMITS.nudge} />
-        <View testID="nudge" style={styles.offset}>
-          <Text type="strong">{offset}</Text>
-          <Note numberOfLines={1}>{nudgeOffset === 0 ? 'nudge' : countOf(Math.abs(nudgeOffset), 'course')}</Note>
-        </View>
-        <Tool name="up" enabled={nudgeOffset < LIMITS.nudge} />
-        <Tool name="undo" enabled={useAppSelector(selectCanUndo)} />
-        <Tool name="redo" enabled={useAppSelector(selectCanRedo)} />
-      </View>
-    </>
+    <View style={[box.tightRow, styles.effect, rules.panel]}>
+      <Note role="status" tone="ink" style={styles.words}>
+        {effect ?? (removed > 0 ? `${countOf(removed, 'step')} removed` : 'Nudged')}
+      </Note>
+      {hasEdits(edits) && <ResetButton />}
+    </View>
   );
 }
+
+function Offset() {
+  const courses = useAppSelector(state => selectEdits(state).nudgeOffset);
+  return (
+    <View testID="nudge" style={styles.offset}>
+      <Text type="strong">{courses === 0 ? '0' : signed(formatMetres(courses * COURSE))}</Text>
+      <Note numberOfLines={1}>{courses === 0 ? 'nudge' : countOf(Math.abs(courses), 'course')}</Note>
+    </View>
+  );
+}
+
+export const EditBar = () => (
+  <>
+    <EffectLine />
+    <View style={box.tightRow}>
+      <Tool name="down" />
+      <Offset />
+      <Tool name="up" />
+      <Tool name="undo" />
+      <Tool name="redo" />
+    </View>
+  </>
+);

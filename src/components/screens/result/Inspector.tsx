@@ -1,15 +1,14 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
-import type { Selection } from '../../../core/drawing/selection';
-import { stepIndexAt } from '../../../core/foundation/lookup';
 import { spotAt } from '../../../core/foundation/settingOut';
 import { stepRow } from '../../../core/foundation/tables';
-import type { Result } from '../../../core/foundation/types';
 import type { Mark } from '../../../core/model/records';
 import { formatMetres } from '../../../core/model/units';
 import { atChainage } from '../../../core/model/words';
 import { removeStep } from '../../../core/store/actions/layout';
+import { selectSelectedStep, selectSelection } from '../../../core/store/selectors';
+import { selected } from '../../../core/store/view';
 import { Button, IconButton } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Menu } from '../../ui/Sheet';
@@ -17,6 +16,7 @@ import { Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useAppDispatch } from '../shared/hooks';
 import { newMark } from '../shared/MarkSheet';
+import { useFromResult } from './panel';
 import { staffFacts, useCollimation } from './staff';
 
 const styles = StyleSheet.create({
@@ -25,39 +25,43 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  result: Result;
-  selection: Selection;
   /** All on one line, beside the chart's tools. */
-  slim: boolean;
+  slim?: boolean;
   onMark(mark: Mark): void;
-  onClose(): void;
 }
 
-function StepInspector({ result, index, onClose }: Props & { index: number }) {
+const ClearButton = memo(function ClearButton() {
   const dispatch = useAppDispatch();
-  const { number, chainage, direction, height } = stepRow(result, index);
+  return <IconButton icon="close" label="Clear the selection" onPress={() => dispatch(selected(null))} />;
+});
+
+function StepInspector() {
+  const dispatch = useAppDispatch();
+  const row = useFromResult((result, state) => {
+    const index = selectSelectedStep(state);
+    return result.steps[index] && { ...stepRow(result, index), id: result.steps[index].id };
+  });
+  if (!row) return null;
   const remove = () => {
-    onClose();
-    dispatch(removeStep(result.steps[index].id));
+    dispatch(selected(null));
+    dispatch(removeStep(row.id));
   };
   return (
     <View style={[box.tightRow, styles.title]}>
       <View style={box.fill}>
-        <Text type="label">Ch {chainage}</Text>
-        <Note>
-          Step {number}, {direction} {height}
-        </Note>
+        <Text type="label">{`Ch ${row.chainage}`}</Text>
+        <Note>{`Step ${row.number}, ${row.direction} ${row.height}`}</Note>
       </View>
       <Button label="Remove step" kind="plain" onPress={remove} />
-      <IconButton icon="close" label="Clear the selection" onPress={onClose} />
+      <ClearButton />
     </View>
   );
 }
 
-function SpotInspector({ result, selection, slim, onMark, onClose }: Props) {
+function SpotInspector({ slim, onMark }: Props) {
   const collimation = useCollimation();
   const [marking, setMarking] = useState(false);
-  const spot = spotAt(result, selection.chainage);
+  const spot = useFromResult((result, state) => spotAt(result, selectSelection(state)?.chainage ?? -1));
   if (!spot) return null;
   const facts = [
     { name: 'Ground', value: formatMetres(spot.ground) },
@@ -75,7 +79,7 @@ function SpotInspector({ result, selection, slim, onMark, onClose }: Props) {
             {atChainage(spot.chainage)}
           </Text>
           <Button label="Mark here" kind="plain" onPress={() => setMarking(true)} />
-          <IconButton icon="close" label="Clear the selection" onPress={onClose} />
+          <ClearButton />
         </View>
       )}
       <View style={styles.facts}>
@@ -99,10 +103,11 @@ function SpotInspector({ result, selection, slim, onMark, onClose }: Props) {
 /** The selected step, or the figures at the selected chainage. A step that has gone leaves its chainage. */
 export function Inspector(props: Props) {
   const rules = useRules();
-  const index = props.selection.kind === 'step' ? stepIndexAt(props.result.steps, props.selection.chainage) : -1;
+  const kind = useFromResult((_, state) => selectSelection(state) && (selectSelectedStep(state) < 0 ? 'spot' : 'step'));
+  if (!kind) return null;
   return (
     <View testID="inspector" style={[rules.selected, !props.slim && rules.above]}>
-      {index < 0 ? <SpotInspector {...props} /> : <StepInspector {...props} index={index} />}
+      {kind === 'spot' ? <SpotInspector {...props} /> : <StepInspector />}
     </View>
   );
 }

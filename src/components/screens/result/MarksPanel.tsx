@@ -1,37 +1,34 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import { describeMark } from '../../../core/foundation/tables';
-import { markTitle, usersMarks } from '../../../core/ground/marks';
+import { markTitle } from '../../../core/ground/marks';
 import { spanInWords } from '../../../core/model/words';
-import { selectRun } from '../../../core/store/selectors';
+import { selectRun, selectUsersMarks } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
 import { Note, Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppSelector } from '../shared/hooks';
 import { newMark } from '../shared/MarkSheet';
-import type { PanelProps } from './panel';
-import { Row, Table } from './Table';
+import { useFromResult, type PanelProps, type RowProps } from './panel';
+import { Entry, Table } from './Table';
 
-export function MarksPanel({ result, onMark }: PanelProps) {
-  const typed = useAppSelector(state => selectRun(state).marks);
-  const { job } = result;
-  const marks = useMemo(() => usersMarks(job), [job]);
+function MarkRow({ index, onMark }: RowProps) {
+  const row = useFromResult((result, state) => {
+    const mark = selectUsersMarks(state)[index];
+    const typed = mark && selectRun(state).marks.find(({ id }) => id === mark.markId);
+    return typed && { typed, title: markTitle(mark), span: spanInWords(mark), outcome: describeMark(result, mark) };
+  });
+  if (!row) return null;
+  return (
+    <Entry testID={`mark-${index + 1}`} title={row.title} aside={row.span} onPress={() => onMark(row.typed)}>
+      <Text type="note">{row.outcome}</Text>
+    </Entry>
+  );
+}
 
-  const renderRow = (index: number) => {
-    const mark = marks[index];
-    return (
-      <Row
-        testID={`mark-${index + 1}`}
-        title={markTitle(mark)}
-        aside={spanInWords(mark)}
-        onPress={() => onMark(typed.find(({ id }) => id === mark.markId)!)}
-      >
-        <Text type="note">{describeMark(result, mark)}</Text>
-      </Row>
-    );
-  };
-
-  const head = (
+function Head({ onMark }: PanelProps) {
+  const hasNone = useAppSelector(state => selectUsersMarks(state).length === 0);
+  const goesDeeper = useFromResult(({ job }) => job.deeper.length > 0);
+  return (
     <View style={[box.bar, box.stack]}>
       <View style={box.wrap}>
         <Button
@@ -49,9 +46,12 @@ export function MarksPanel({ result, onMark }: PanelProps) {
           style={box.grow}
         />
       </View>
-      {marks.length === 0 && <Note>Mark a drain, a tree or an opening, and the steps move to suit it.</Note>}
-      {job.deeper.length > 0 && <Note>Digging below a neighbouring foundation needs an engineer.</Note>}
+      {hasNone && <Note>Mark a drain, a tree or an opening, and the steps move to suit it.</Note>}
+      {goesDeeper && <Note>Digging below a neighbouring foundation needs an engineer.</Note>}
     </View>
   );
-  return <Table count={marks.length} renderRow={renderRow} head={head} />;
 }
+
+export const MarksPanel = (props: PanelProps) => (
+  <Table {...props} count={useAppSelector(state => selectUsersMarks(state).length)} Row={MarkRow} Head={Head} />
+);

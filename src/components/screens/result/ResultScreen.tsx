@@ -1,35 +1,33 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import type { Selection } from '../../../core/drawing/selection';
 import type { Mark } from '../../../core/model/records';
-import type { Mm } from '../../../core/model/units';
 import { permit } from '../../../core/store/actions/account';
-import { selectJob, selectResult } from '../../../core/store/selectors';
+import { selectJob, selectResult, selectSelection } from '../../../core/store/selectors';
+import { selected, viewReset } from '../../../core/store/view';
 import { Chart, type ChartControls } from '../../chart/Chart';
 import { Button, IconButton } from '../../ui/Button';
-import { Busy } from '../../ui/Message';
-import { Tabs } from '../../ui/Tabs';
 import { box } from '../../ui/theme';
 import { useRoutes, type ScreenProps } from '../routes';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
 import { MarkSheet } from '../shared/MarkSheet';
 import { BackButton, Header, Screen } from '../shared/Screen';
 import { useRunHeading } from '../shared/useRunHeading';
-import { useSolvingStatus } from '../shared/useSolvingStatus';
 import { ChartTools } from './ChartTools';
 import { EditBar } from './EditBar';
 import { Inspector } from './Inspector';
-import { TABS, type TabName } from './tabs';
+import type { GoTo, PanelProps } from './panel';
+import { Panels, Solving } from './Panels';
 import { WarningBanner } from './WarningBanner';
 
-const CHART_SHARE = 0.36;
+/** The chart's share of the height. A short screen needs more of it for the tables. */
+const CHART_SHARE = { tall: 0.36, short: 0.3 };
+const SHORT_SCREEN = 700;
 /** A screen on its side and lower than this shows the chart alone. */
 const LOW_SCREEN = 600;
 
-const ALL_TABS = Object.entries(TABS).map(([value, { label }]) => ({ value: value as TabName, label }));
-/** The list of warnings is reached from their banner. */
-const USUAL_TABS = ALL_TABS.filter(({ value }) => value !== 'warnings');
+const styles = StyleSheet.create({ chart: { marginTop: SPACE.xs, marginRight: SPACE.s } });
 
 function ResultHeader() {
   const dispatch = useAppDispatch();
@@ -43,82 +41,67 @@ function ResultHeader() {
   );
 }
 
-function Solving() {
-  return <Busy text={useSolvingStatus() ?? ''} />;
+function ResultChart({ controls, height }: { controls: RefObject<ChartControls | null>; height: number | null }) {
+  const dispatch = useAppDispatch();
+  const points = useAppSelector(state => selectJob(state)?.points);
+  const result = useAppSelector(selectResult);
+  const selection = useAppSelector(selectSelection);
+  const select = (next: Selection | null) => dispatch(selected(next));
+  const style = [styles.chart, height === null ? box.fill : { height }];
+  return points && <Chart {...{ controls, points, result, selection, style }} onSelect={select} />;
 }
 
+/** The one line that a phone on its side has beside the chart's tools. */
+function SlimStatus(props: PanelProps) {
+  const solved = useAppSelector(state => selectResult(state) !== null);
+  const hasSelection = useAppSelector(state => selectSelection(state) !== null);
+  if (!solved) return <Solving />;
+  return hasSelection ? <Inspector slim onMark={props.onMark} /> : <WarningBanner slim onGoTo={props.onGoTo} />;
+}
+
+/** Each part reads its own figures from the store, so that an edit redraws only what it changed. */
 export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
-  const job = useAppSelector(selectJob);
-  const result = useAppSelector(selectResult);
+  const dispatch = useAppDispatch();
+  const calculable = useAppSelector(state => selectJob(state) !== null);
   const chart = useRef<ChartControls>(null);
-  const [tab, setTab] = useState<TabName>('steps');
-  const [selection, setSelection] = useState<Selection | null>(null);
   const [mark, setMark] = useState<Mark | null>(null);
   const { width, height } = useWindowDimensions();
   const chartOnly = width > height && height < LOW_SCREEN;
 
+  useEffect(() => () => void dispatch(viewReset()), [dispatch]);
   // Undo can reach back to input that cannot be calculated.
   useEffect(() => {
-    if (!job && navigation.isFocused()) navigation.popTo('Editor');
-  }, [job, navigation]);
+    if (!calculable && navigation.isFocused()) navigation.popTo('Editor');
+  }, [calculable, navigation]);
 
-  const select = useCallback((next: Selection | null) => {
-    setSelection(next);
-    if (next?.kind === 'step') setTab('steps');
-  }, []);
-  const goTo = useCallback(
-    (chainage: Mm, kind: Selection['kind'] = 'spot') => {
-      select({ kind, chainage });
+  const goTo = useCallback<GoTo>(
+    (chainage, kind = 'spot') => {
+      dispatch(selected({ kind, chainage }));
       chart.current?.show(chainage);
     },
-    [select],
+    [dispatch],
   );
-  if (!job) return null;
 
-  const { Panel } = TABS[tab];
-  const inspector = result && selection && (
-    <Inspector
-      result={result}
-      selection={selection}
-      slim={chartOnly}
-      onMark={setMark}
-      onClose={() => setSelection(null)}
-    />
-  );
   return (
-    <Screen header={!chartOnly && <ResultHeader />} footer={!chartOnly && <EditBar result={result} />}>
-      <Chart
+    <Screen header={!chartOnly && <ResultHeader />} footer={!chartOnly && <EditBar />}>
+      <ResultChart
         controls={chart}
-        points={job.points}
-        result={result}
-        selection={selection}
-        onSelect={select}
-        style={[{ marginTop: SPACE.xs, marginRight: SPACE.s }, chartOnly ? box.fill : { height: height * CHART_SHARE }]}
+        height={chartOnly ? null : height * CHART_SHARE[height < SHORT_SCREEN ? 'short' : 'tall']}
       />
       <View style={box.tightRow}>
         {chartOnly && <BackButton />}
-        <ChartTools
-          fills={!chartOnly}
-          job={job}
-          steps={result?.steps}
-          selection={selection}
-          chart={chart}
-          onGoTo={goTo}
-        />
+        <ChartTools fills={!chartOnly} chart={chart} onGoTo={goTo} />
         {chartOnly && (
           <View style={box.fill}>
-            {inspector ?? (result ? <WarningBanner result={result} onGoTo={goTo} /> : <Solving />)}
+            <SlimStatus onGoTo={goTo} onMark={setMark} />
           </View>
         )}
       </View>
       {!chartOnly && (
         <>
-          {result && <WarningBanner result={result} onGoTo={goTo} onShowAll={() => setTab('warnings')} />}
-          <Tabs tabs={tab === 'warnings' ? ALL_TABS : USUAL_TABS} value={tab} onChange={setTab} />
-          <View style={box.fill}>
-            {result ? <Panel result={result} selection={selection} onGoTo={goTo} onMark={setMark} /> : <Solving />}
-          </View>
-          {inspector}
+          <WarningBanner onGoTo={goTo} />
+          <Panels onGoTo={goTo} onMark={setMark} />
+          <Inspector onMark={setMark} />
         </>
       )}
       {mark && <MarkSheet initial={mark} onClose={() => setMark(null)} />}

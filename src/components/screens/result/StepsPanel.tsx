@@ -1,55 +1,63 @@
-import { stepIndexAt } from '../../../core/foundation/lookup';
 import { overlapWorking } from '../../../core/foundation/overlap';
 import { stepRow } from '../../../core/foundation/tables';
+import { selectSelectedStep } from '../../../core/store/selectors';
 import { Facts } from '../../ui/Facts';
 import { Note, Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
+import { useAppSelector } from '../shared/hooks';
 import { LayoutChooser } from './LayoutChooser';
-import type { PanelProps } from './panel';
+import { useFromResult, type PanelProps, type RowProps } from './panel';
 import { Summary } from './Summary';
-import { Row, Table } from './Table';
+import { Entry, Table } from './Table';
 
-export function StepsPanel({ result, selection, onGoTo }: PanelProps) {
-  const { steps, job } = result;
-  const selected = selection?.kind === 'step' ? stepIndexAt(steps, selection.chainage) : -1;
-
-  const renderRow = (index: number) => {
-    const row = stepRow(result, index);
+function StepRow({ index, onGoTo }: RowProps) {
+  const row = useFromResult((result, state) => {
+    const step = result.steps[index];
+    const isSelected = selectSelectedStep(state) === index;
     return (
-      <Row
-        testID={`step-${row.number}`}
-        title={
-          <>
-            <Note>
-              {row.number} · {row.safeSide}
-            </Note>{' '}
-            Ch {row.chainage}
-          </>
-        }
-        aside={`${row.direction === 'down' ? '↓' : '↑'} ${row.direction} ${row.height}`}
-        note={row.corner}
-        selected={index === selected}
-        onPress={() => onGoTo(steps[index].chainage, 'step')}
-      >
-        <Facts
-          facts={[
-            { name: 'Trench bottom', value: `${row.before} → ${row.after}`, double: true },
-            { name: 'Overlap', value: row.overlap },
-            { name: 'Shutter', value: row.shutter },
-          ]}
-          width={66}
-        />
-        {index === selected && <Note tone="ink">{overlapWorking(steps[index].height, job.thickness)}</Note>}
-      </Row>
+      step && {
+        ...stepRow(result, index),
+        at: step.chainage,
+        working: isSelected && overlapWorking(step.height, result.job.thickness),
+      }
     );
-  };
+  });
+  if (!row) return null;
+  return (
+    <Entry
+      testID={`step-${row.number}`}
+      lead={`${row.number} · ${row.safeSide}`}
+      title={`Ch ${row.chainage}`}
+      aside={`${row.direction === 'down' ? '↓' : '↑'} ${row.direction} ${row.height}`}
+      note={row.corner}
+      selected={row.working !== false}
+      onPress={() => onGoTo(row.at, 'step')}
+    >
+      <Facts
+        facts={[
+          { name: 'Trench bottom', value: `${row.before} → ${row.after}`, double: true },
+          { name: 'Overlap', value: row.overlap },
+          { name: 'Shutter', value: row.shutter },
+        ]}
+        width={66}
+      />
+      {row.working && <Note tone="ink">{row.working}</Note>}
+    </Entry>
+  );
+}
 
-  const head = (
+function Head() {
+  const isLevel = useFromResult(({ steps }) => steps.length === 0);
+  return (
     <>
       <LayoutChooser />
-      <Summary result={result} />
-      {steps.length === 0 && <Text style={box.bar}>No steps: the trench is level.</Text>}
+      <Summary />
+      {isLevel && <Text style={box.bar}>No steps: the trench is level.</Text>}
     </>
   );
-  return <Table count={steps.length} renderRow={renderRow} head={head} shown={selected} />;
+}
+
+export function StepsPanel(props: PanelProps) {
+  const count = useFromResult(({ steps }) => steps.length);
+  return <Table {...props} count={count} Row={StepRow} Head={Head} shown={useAppSelector(selectSelectedStep)} />;
 }

@@ -1,52 +1,80 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { range } from 'd3-array';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import { Touch } from '../../ui/Button';
-import { Note, Text } from '../../ui/Text';
+import { Note, Text, type Tone } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
+import type { PanelProps, RowProps } from './panel';
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, gap: 2, justifyContent: 'center' },
-  title: { justifyContent: 'space-between', rowGap: 0 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.xs },
+  aside: { marginLeft: 'auto' },
 });
 
 /** Rows off screen are redrawn with every edit too, so few are kept ready. */
-const DRAW_DISTANCE = 80;
+const DRAW_DISTANCE = 60;
 const STILL = { disabled: true };
 
-interface Props {
-  count: number;
-  renderRow(index: number): ReactElement;
-  head?: ReactElement;
+interface Props extends PanelProps {
+  count: number | undefined;
+  Row: ComponentType<RowProps>;
+  Head?: ComponentType<PanelProps>;
   /** A row to keep in view. */
   shown?: number;
 }
 
-/** A virtualised table. A row's words are made only when it is drawn. */
-export function Table({ count, renderRow, head, shown = -1 }: Props) {
+/** A virtualised table. Each row reads its own figures, so the list is redrawn only when its length changes. */
+export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
   const list = useRef<FlashListRef<number>>(null);
-  const indices = useMemo(() => range(count), [count]);
+  const slots = useMemo(() => new Array<number>(count).fill(0), [count]);
+  const renderRow = useCallback<ListRenderItem<number>>(
+    ({ index }) => <Row index={index} onGoTo={onGoTo} onMark={onMark} />,
+    [Row, onGoTo, onMark],
+  );
+  const head = useMemo(() => Head && <Head onGoTo={onGoTo} onMark={onMark} />, [Head, onGoTo, onMark]);
   useEffect(() => {
     if (shown >= 0) void list.current?.scrollToIndex({ index: shown });
   }, [shown]);
   return (
     <FlashList
       ref={list}
-      data={indices}
-      renderItem={({ item }) => renderRow(item)}
+      data={slots}
+      renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STILL}
       ListHeaderComponent={head}
     />
   );
+});
+
+interface TitleProps {
+  /** Small words before the title. */
+  lead?: string;
+  title: string;
+  /** Stands opposite the title. */
+  aside?: string;
+  asideTone?: Tone;
 }
 
-interface RowProps {
-  title: ReactNode;
-  /** Stands opposite the title. */
-  aside?: ReactNode;
+const Title = memo(function Title({ lead, title, aside, asideTone }: TitleProps) {
+  return (
+    <View style={styles.title}>
+      {lead && <Note>{lead}</Note>}
+      <Text type="strong" style={box.shrink}>
+        {title}
+      </Text>
+      {aside && (
+        <Text type="strong" tone={asideTone} style={styles.aside}>
+          {aside}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+interface EntryProps extends TitleProps {
   note?: string;
   selected?: boolean;
   testID: string;
@@ -54,16 +82,16 @@ interface RowProps {
   children?: ReactNode;
 }
 
-export function Row({ title, aside, note, selected, children, ...props }: RowProps) {
+export function Entry({ note, selected, testID, onPress, children, ...title }: EntryProps) {
   const rules = useRules();
   return (
-    <Touch {...props} aria-pressed={selected} style={[styles.row, rules.above, selected && rules.selected]}>
-      <View style={[box.wrap, styles.title]}>
-        <Text type="strong" style={box.shrink}>
-          {title}
-        </Text>
-        {aside && <Text type="strong">{aside}</Text>}
-      </View>
+    <Touch
+      testID={testID}
+      onPress={onPress}
+      aria-pressed={selected}
+      style={[styles.row, rules.above, selected && rules.selected]}
+    >
+      <Title {...title} />
       {children}
       {note ? <Note>{note}</Note> : null}
     </Touch>

@@ -1,27 +1,30 @@
 import { StyleSheet } from 'react-native';
-import type { Result, Warning } from '../../../core/foundation/types';
+import { SPACE } from '../../../config/theme';
 import { countOf, formatCount } from '../../../core/model/words';
 import { applyRemedy } from '../../../core/store/actions/layout';
+import { tabChosen } from '../../../core/store/view';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { useAppDispatch } from '../shared/hooks';
-import type { GoTo } from './panel';
+import { useFromResult, type GoTo } from './panel';
 
-const styles = StyleSheet.create({ remedy: { maxWidth: 108, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({ remedy: { maxWidth: 108, paddingHorizontal: SPACE.xs } });
 
 interface Props {
-  result: Result;
-  warning: Warning;
-  lines?: number;
+  index: number;
   onGoTo: GoTo;
-  onShowAll?(): void;
+  lines?: number;
+  /** How many other warnings it stands for. */
+  others?: number;
 }
 
-export function WarningLine({ result, warning, lines, onGoTo, onShowAll }: Props) {
+export function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
   const dispatch = useAppDispatch();
+  const warning = useFromResult(({ warnings }) => warnings[index]);
+  if (!warning) return null;
   const { chainage, cause, remedy } = warning;
-  const others = result.warnings.length - 1;
-  const goThere = chainage === null ? onShowAll : () => onGoTo(chainage, cause === 'height' ? 'step' : 'spot');
+  const showAll = () => dispatch(tabChosen('warnings'));
+  const goThere = chainage === null ? showAll : () => onGoTo(chainage, cause === 'height' ? 'step' : 'spot');
   return (
     <Banner severity={warning.severity} text={warning.text} lines={lines} onPress={goThere}>
       {remedy && (
@@ -32,12 +35,12 @@ export function WarningLine({ result, warning, lines, onGoTo, onShowAll }: Props
           style={styles.remedy}
         />
       )}
-      {onShowAll && others > 0 && (
+      {others > 0 && (
         <Button
           label={`Show ${countOf(others, 'more warning')}`}
           text={`+${formatCount(others)}`}
           kind="plain"
-          onPress={onShowAll}
+          onPress={showAll}
         />
       )}
     </Banner>
@@ -45,7 +48,7 @@ export function WarningLine({ result, warning, lines, onGoTo, onShowAll }: Props
 }
 
 /** The worst warning, and a count of the rest. */
-export function WarningBanner(props: Omit<Props, 'warning' | 'lines'>) {
-  const [worst] = props.result.warnings;
-  return worst ? <WarningLine {...props} warning={worst} lines={3} /> : null;
+export function WarningBanner({ slim, onGoTo }: { slim?: boolean; onGoTo: GoTo }) {
+  const others = useFromResult(({ warnings }) => warnings.length - 1);
+  return <WarningLine index={0} onGoTo={onGoTo} lines={slim ? 2 : 4} others={slim ? 0 : others} />;
 }

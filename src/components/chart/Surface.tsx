@@ -1,17 +1,26 @@
-import { useLayoutEffect } from 'react';
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
 import {
+  GestureDetector,
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH } from '../../config/theme';
 import { isFitted, panBy, zoomAbout, type Camera, type Stage } from '../../core/drawing/camera';
+import { chartStyles } from './Paint';
+import { useWheel } from './useWheel';
 
-interface Handlers {
+interface Props {
+  stage: Stage;
+  live: SharedValue<Camera>;
+  /** Of the read-out's cursor, if there is one. */
+  cursorX: SharedValue<number | null>;
+  onZoom(factor: number, x: number, y: number): void;
   onSettle(camera: Camera): void;
   onTap(x: number, y: number): void;
   onRead(x: number): void;
@@ -19,16 +28,15 @@ interface Handlers {
 }
 
 /**
- * Gestures move `live` on the UI thread, and the chart is redrawn when they end.
+ * The glass over the plot. Gestures move `live` on the UI thread, and the chart is redrawn when they end.
  * One finger reads the ground where there is nothing to pan, or where it takes hold of the cursor.
  */
-export function useChartGestures(stage: Stage, camera: Camera, cursorX: number | null, handlers: Handlers) {
-  const { onSettle, onTap, onRead, onFit } = handlers;
-  const live = useSharedValue(camera);
+export const Surface = memo(function Surface({ stage, live, cursorX, onZoom, onSettle, onTap, onRead, onFit }: Props) {
   const panning = useSharedValue(false);
   const pinching = useSharedValue(false);
   const reading = useSharedValue(false);
-  useLayoutEffect(() => live.set(camera), [live, camera]);
+  const view = useRef<View>(null);
+  useWheel(view, onZoom);
 
   const settle = () => {
     'worklet';
@@ -39,7 +47,8 @@ export function useChartGestures(stage: Stage, camera: Camera, cursorX: number |
     averageTouches: true,
     onBegin: ({ x }) => {
       'worklet';
-      reading.set(isFitted(live.get(), stage) || (cursorX !== null && Math.abs(x - cursorX) < TOUCH / 2));
+      const cursor = cursorX.get();
+      reading.set(isFitted(live.get(), stage) || (cursor !== null && Math.abs(x - cursor) < TOUCH / 2));
     },
     onActivate: () => {
       'worklet';
@@ -94,5 +103,14 @@ export function useChartGestures(stage: Stage, camera: Camera, cursorX: number |
   });
 
   const gesture = useCompetingGestures(useSimultaneousGestures(pan, pinch), useSimultaneousGestures(tap, doubleTap));
-  return { gesture, live };
-}
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        ref={view}
+        collapsable={false}
+        testID="plot"
+        style={[chartStyles.plot, { width: stage.width, height: stage.height }]}
+      />
+    </GestureDetector>
+  );
+});

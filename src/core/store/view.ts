@@ -1,0 +1,23 @@
+// What the user is looking at on the result screen.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Selection } from '../drawing/selection';
+
+export type TabName = 'steps' | 'dig' | 'courses' | 'marks' | 'checks' | 'warnings';
+
+const initialState = { tab: 'steps' as TabName, selection: null as Selection | null };
+
+export const view = createSlice({
+  name: 'view',
+  initialState,
+  reducers: {
+    tabChosen: (state, { payload: tab }: PayloadAction<TabName>) => ({ ...state, tab }),
+    /** A step is selected together with its row. */
+    selected: ({ tab }, { payload: selection }: PayloadAction<Selection | null>) => ({
+      selection,
+      tab: selection?.kind === 'step' ? 'steps' : tab,
+    }),
+    viewReset: () => initialState,
+  },
+});
+
+export const { tabChosen, selected, viewReset } = view.actions;
