@@ -136,8 +136,8 @@ function drawMarks(sheet: Sheet, { job }: Result, camera: Camera, view: Span): (
       const span = clipTo(view, mark);
       return span ? [{ mark, left: xOf(camera, span.from) - 0.5, right: xOf(camera, span.to) + 0.5 }] : [];
     });
-  const writeAtTop = (text: string, x: number) =>
-    [1, 2].some(row => sheet.write(text, x, row * (LABEL_SIZE + 2) + 2, 'softInk'));
+  const writeAtEdge = (text: string, x: number) =>
+    [16, 30, height - 8, height - 22].some(y => sheet.write(text, x, y, 'softInk'));
 
   const deeper = inView(job.deeper).map(({ mark, left, right }) => {
     const y = yOf(camera, mark.level);
@@ -153,11 +153,11 @@ function drawMarks(sheet: Sheet, { job }: Result, camera: Camera, view: Span): (
   const corners = job.corners
     .filter(corner => isIn(view, corner.chainage))
     .map(({ chainage, name }) => {
-      labels.push(() => writeAtTop(name, xOf(camera, chainage)));
+      labels.push(() => writeAtEdge(name, xOf(camera, chainage)));
       return line(xOf(camera, chainage), 0, xOf(camera, chainage), height);
     });
   const clear = inView(job.keepClear).map(({ mark, left, right }) => {
-    if (mark.markId) labels.push(() => writeAtTop(nameOf(mark, MARK_NAMES.keepClear), (left + right) / 2));
+    if (mark.markId) labels.push(() => writeAtEdge(nameOf(mark, MARK_NAMES.keepClear), (left + right) / 2));
     return rectangle(left, 0, right, height);
   });
   sheet.draw('keepClear', clear.join(''));

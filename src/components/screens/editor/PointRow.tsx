@@ -141,6 +141,7 @@ export const PointRow = memo(function PointRow({ id, index, onMenu }: Props) {
   if (!row) return null;
 
   const name = `Point ${formatCount(index + 1)}`;
+  const title = row.corner ? `${name}, corner` : name;
   const resolved = level === undefined ? '—' : inMetres(level);
   return (
     <View testID={`point-${index + 1}`} style={[styles.row, rules.below, inHand && rules.panel]}>
@@ -153,13 +154,13 @@ export const PointRow = memo(function PointRow({ id, index, onMenu }: Props) {
       <ErrorText>{chainage.state.error}</ErrorText>
       <View style={box.row}>
         <Touch
-          aria-label={`Actions for ${name.toLowerCase()}${row.corner ? ', a corner' : ''}, at level ${resolved}`}
+          aria-label={`${title} ${resolved}: insert, corner or delete`}
           onPress={() => onMenu(id)}
           style={[box.tightRow, styles.left]}
         >
           <Icon name="more" />
           <View style={box.fill}>
-            <Note align="right">{row.corner ? `${formatCount(index + 1)} · corner` : name}</Note>
+            <Note align="right">{title}</Note>
             <Text align="right">{resolved}</Text>
           </View>
         </Touch>

@@ -2,8 +2,10 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useCallback, useEffect, useRef, useState, type ComponentProps, type RefObject } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { shallowEqual } from 'react-redux';
 import { editRun } from '../../../core/store/actions/edit';
 import { addPoint, indexOfRow } from '../../../core/store/actions/points';
+import { cellSummoned } from '../../../core/store/hand';
 import { selectRowIds, selectRun } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/Choice';
@@ -58,13 +60,16 @@ function useScrollToSummons(list: RefObject<FlashListRef<string> | null>): void 
       const { cell, summoned } = store.getState().hand;
       if (cell === last) return;
       last = cell;
-      if (!summoned) return;
+      if (!cell || !summoned) return;
       // A new row is in the list by the next frame.
-      requestAnimationFrame(() => {
-        const index = indexOfRow(store.getState(), cell?.rowId);
+      requestAnimationFrame(async () => {
+        const index = indexOfRow(store.getState(), cell.rowId);
         const shown = list.current?.computeVisibleIndices();
         if (!shown || index < 0 || (index > shown.startIndex && index < shown.endIndex)) return;
-        void list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+        await list.current?.scrollToIndex({ index, viewPosition: 0.3 });
+        // A long scroll recycles its rows on the way, which drops the focus.
+        const isFar = index < shown.startIndex - 1 || index > shown.endIndex + 1;
+        if (isFar && shallowEqual(store.getState().hand.cell, cell)) store.dispatch(cellSummoned({ ...cell }));
       });
     });
   }, [list, store]);
@@ -94,6 +99,8 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
       <FlashList
         ref={list}
         data={ids}
+        // Without it, a row that moves keeps its old index.
+        extraData={ids}
         keyExtractor={keyOf}
         renderItem={renderRow}
         renderScrollComponent={ScrollClearOfKeyboard}

@@ -35,7 +35,7 @@ function ChainageButton({ onGoTo }: { onGoTo: GoTo }) {
     <>
       <Button
         label="Go to a chainage"
-        text="Ch…"
+        text="Go to"
         kind="plain"
         onPress={() => setTyping(true)}
         style={styles.chainage}

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { range } from 'd3-array';
 import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
@@ -28,9 +29,9 @@ interface Props extends PanelProps {
 /** A virtualised table. Each row reads its own figures, so the list is redrawn only when its length changes. */
 export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
   const list = useRef<FlashListRef<number>>(null);
-  const slots = useMemo(() => new Array<number>(count).fill(0), [count]);
+  const indices = useMemo(() => range(count), [count]);
   const renderRow = useCallback<ListRenderItem<number>>(
-    ({ index }) => <Row index={index} onGoTo={onGoTo} onMark={onMark} />,
+    ({ item }) => <Row index={item} onGoTo={onGoTo} onMark={onMark} />,
     [Row, onGoTo, onMark],
   );
   const head = useMemo(() => Head && <Head onGoTo={onGoTo} onMark={onMark} />, [Head, onGoTo, onMark]);
@@ -40,7 +41,7 @@ export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onG
   return (
     <FlashList
       ref={list}
-      data={slots}
+      data={indices}
       renderItem={renderRow}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STILL}

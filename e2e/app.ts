@@ -1,0 +1,142 @@
+// Drives the app as a user does: by what the screen says.
+import { expect, type Page } from '@playwright/test';
+
+export class App {
+  constructor(readonly page: Page) {}
+
+  button = name => this.page.getByRole('button', { name, exact: typeof name === 'string' });
+  field = name => this.page.getByRole('textbox', { name, exact: true });
+  text = words => this.page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
+  part = id => this.page.getByTestId(id).filter({ visible: true });
+  sheet = () => this.page.getByRole('dialog');
+  chart = () => this.page.getByRole('img', { name: /^Long section/ });
+  /** The filled outline of the concrete, as drawn. */
+  concrete = () => this.chart().locator('path[fill="#A4ABB2"]').getAttribute('d');
+
+  tap = name => this.button(name).click();
+  choose = name => this.page.getByRole('radio', { name }).click();
+  tab = name => this.page.getByRole('tab', { name }).click();
+  chooseMode = (point, name) => this.part(`point-${point}`).getByRole('radio', { name }).click();
+
+  async actOnPoint(point, action) {
+    await this.tap(new RegExp(`^Point ${point}\\b.*insert, corner or delete`));
+    await this.tap(action);
+  }
+
+  async open(query = '') {
+    await this.page.goto(`/${query}`);
+    await expect(this.button('Create project')).toBeVisible();
+  }
+
+  async buyPremium() {
+    await this.tap('Settings');
+    await this.tap('Upgrade');
+    await this.tap('Buy');
+    await expect(this.sheet()).toBeHidden();
+    await this.tap('Back');
+  }
+
+  async createProject(name = 'Plot 7', reference = '') {
+    await this.tap('Create project');
+    await this.field('Name').fill(name);
+    await this.field('Reference (optional)').fill(reference);
+    await this.tap('Save');
+    await expect(this.text('Add a foundation run')).toBeVisible();
+  }
+
+  async startRun(...project) {
+    await this.createProject(...project);
+    await this.tap('Add run');
+    await expect(this.field('Point 1 level')).toBeFocused();
+  }
+
+  /** Types each value in turn, with Next between them. A new run starts in the level at chainage 0. */
+  async type(...values) {
+    for (const [index, value] of values.entries()) {
+      if (index > 0) await this.tap('Next');
+      await expect(this.page.locator('input:focus')).toHaveValue('');
+      await this.page.keyboard.type(String(value));
+    }
+  }
+
+  async paste(text) {
+    await this.tap('Import a survey');
+    await this.page.evaluate(cells => navigator.clipboard.writeText(cells), text);
+    await this.tap('Paste');
+  }
+
+  async importSurvey(text) {
+    await this.paste(text);
+    await this.tap(/^(Import|Replace with) [\d,]+ points$/);
+  }
+
+  async setParameters(values) {
+    await this.tap(/^Parameters/);
+    for (const [name, value] of Object.entries(values)) await this.field(name).fill(value);
+    await this.tap(/^Parameters/);
+  }
+
+  async calculate() {
+    await this.tap('Calculate');
+    await expect(this.part('summary')).toBeVisible({ timeout: 60_000 });
+  }
+
+  async goToChainage(chainage, button = 'Go to a chainage') {
+    await this.tap(button);
+    await this.field('Chainage').fill(chainage);
+    await this.tap('Go');
+  }
+
+  /** The text of every row of a virtualised table, read by scrolling through it. */
+  async rows(kind) {
+    const texts = [];
+    await expect(this.part(`${kind}-1`)).toBeAttached();
+    for (let row = this.part(`${kind}-1`); await row.count(); row = this.part(`${kind}-${texts.length + 1}`)) {
+      await row.evaluate(async element => {
+        element.scrollIntoView({ block: 'start' });
+        for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+      });
+      texts.push((await row.innerText()).replace(/\s+/g, ' '));
+    }
+    return texts;
+  }
+
+  /** In millimetres, from the dig list. */
+  async bottomLevels() {
+    await this.tab('Steps');
+    await this.tab('Dig');
+    return (await this.rows('dig')).map(row => Math.round(1000 * Number(/Bottom (\S+)/.exec(row)[1])));
+  }
+
+  /** Real touches. Each finger moves in a straight line from its first point to its second, in page pixels. */
+  async touch(fingers, { frames = 16, beforeLifting = async () => {} } = {}) {
+    const session = await this.page.context().newCDPSession(this.page);
+    const at = share =>
+      fingers.map(([from, to], id) => ({
+        id,
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share,
+      }));
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+    for (let frame = 1; frame <= frames; frame++) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(frame / frames) });
+    }
+    await beforeLifting();
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  }
+
+  /** A point of the plot, by its share of the width and of the height. */
+  async plotPoint(across, down) {
+    const { x, y, width, height } = await this.part('plot').boundingBox();
+    return { x: x + width * across, y: y + height * down };
+  }
+
+  async pinchOpen(about = 0.5, options = {}) {
+    const finger = async way => [
+      await this.plotPoint(about + way * 0.05, 0.5),
+      await this.plotPoint(about + way * 0.35, 0.5),
+    ];
+    await this.touch([await finger(-1), await finger(1)], options);
+  }
+}

@@ -1,0 +1,43 @@
+import { expect, survey, test } from './fixtures';
+import { printedText } from './pdf';
+
+test('a long report has chart sheets, repeated headings and nothing cut off', async ({ app, page, browser }) => {
+  const name = `<script>alert(1)</script> & "Sons" ${'W'.repeat(45)}`;
+  await app.buyPremium();
+  await app.startRun(name, '<b>REF</b>');
+  await app.importSurvey(survey(80));
+  await app.calculate();
+  await app.tap('Next step');
+  await app.tap('Remove step');
+  await app.tap('Nudge up');
+  const steps = Number(/(\d+) steps/.exec(await app.chart().getAttribute('aria-label'))[1]);
+  await app.tap('Report');
+  const html = await page.getByTitle('Report preview').getAttribute('srcdoc');
+
+  const pages = await printedText(browser, html);
+  const all = pages.join(' ');
+  expect(pages.map(text => /Page (\d+) of (\d+)/.exec(text).slice(1).map(Number))).toEqual(
+    pages.map((_, index) => [index + 1, pages.length]),
+  );
+  expect(pages[0]).toContain('<script>alert(1)</script> & "Sons"');
+  expect(pages[0]).toContain('Reference: <b>REF</b>');
+  expect(pages[0]).toContain('Nudge +0.075 m');
+  expect(all).toContain('Cover below minimum at Ch');
+  expect(all).toContain('Removed steps');
+  expect(all).toContain('Long section, Ch 60.000 to 79.000');
+  expect(all).toContain('80: 79.000');
+  expect(all.match(/ at or (before|after) /g)).toHaveLength(steps);
+  for (const text of pages.filter(text => / at or (before|after) /.test(text)))
+    expect(text).toContain('Step Safe side Chainage');
+
+  const sheet = await browser.newPage({ isMobile: false });
+  await sheet.setContent(html);
+  await sheet.emulateMedia({ media: 'print' });
+  const overruns = await sheet.evaluate(() =>
+    [...document.querySelectorAll('footer')].filter(
+      footer => footer.previousElementSibling.getBoundingClientRect().bottom > footer.getBoundingClientRect().top,
+    ),
+  );
+  expect(overruns).toHaveLength(0);
+  await sheet.close();
+});

@@ -1,0 +1,61 @@
+import { expect, survey, test } from './fixtures';
+
+test.beforeEach(({ app }) => app.startRun());
+
+async function pickFile(app, name, buffer) {
+  await app.tap('Import a survey');
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.tap('Choose a file');
+  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer });
+}
+
+test('Excel’s Unicode text is previewed with the rows left out', async ({ app }) => {
+  const text = '\ufeffFront wall\r\nRL (m)\tCh (m)\r\n10,5\t0\r\n\r\n10,2504\t5\r\n';
+  await pickFile(app, 'wall.txt', Buffer.from(text, 'utf16le'));
+  await expect(app.text('Chainage from “Ch (m)”, level from “RL (m)”.')).toBeVisible();
+  await expect(app.text(/^Row 1, .*Front wall/)).toBeVisible();
+  await expect(app.chart()).toBeVisible();
+  await app.tap('Import 2 points');
+  await expect(app.field('Point 2 level')).toHaveValue('10.250');
+});
+
+test('unlabelled columns get a question, and a range of rows can be chosen', async ({ app, page }) => {
+  await app.paste('0,10.0,11.0\n4,9.8,11.1\n8,9.5,11.3\n12,9.4,11.2');
+  await expect(app.button('Import')).toBeDisabled();
+  await page
+    .getByRole('radiogroup', { name: 'Chainage column' })
+    .getByRole('radio', { name: /Column 1/ })
+    .click();
+  await page
+    .getByRole('radiogroup', { name: 'Level column' })
+    .getByRole('radio', { name: /Column 3/ })
+    .click();
+  await app.field('From row').fill('2');
+  await app.tap('Import 3 points');
+  await expect(app.field('Point 1 level')).toHaveValue('11.100');
+});
+
+test('an append can be undone, and a failed import changes nothing', async ({ app, page }) => {
+  await app.type('10', '10', '9');
+  await app.paste('0,10\n5,soft\n8,9');
+  await expect(page.getByRole('alert')).toContainText(/Row 2.*soft/);
+  await app.tap('Back');
+  await app.paste('15,8.5\n20,-2%');
+  await app.choose('Append to them');
+  await app.tap('Append 2 points');
+  await expect(app.part('point-4')).toContainText('8.400 m');
+  await app.tap('Undo');
+  await expect(app.part('point-3')).toHaveCount(0);
+  await expect(app.field('Point 2 level')).toHaveValue('9.000');
+});
+
+test('a workbook, an oversized file and too many points are refused by name', async ({ app, page }) => {
+  await pickFile(app, 'survey.xlsx', Buffer.from('PK\x03\x04\x14\0\0\0'));
+  await expect(page.getByRole('alert')).toContainText(/workbook/i);
+  await app.tap('Back');
+  await pickFile(app, 'huge.csv', Buffer.alloc(6_000_000, '1'));
+  await expect(page.getByRole('alert')).toContainText('5 MB');
+  await app.tap('Back');
+  await app.paste(survey(20_001));
+  await expect(page.getByRole('alert')).toContainText('20,000 points at most');
+});
