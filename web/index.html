@@ -28,6 +28,7 @@
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

@@ -1,7 +1,7 @@
 // What there is to draw, and how much room it needs.
 import { treadsOver } from '../foundation/lookup';
 import type { Result } from '../foundation/types';
-import { clipTo, extentOf, groundOver, highestOf, lowestOf } from '../ground/line';
+import { clipTo, extentOf, groundOver, levelRange } from '../ground/line';
 import type { Point, Span } from '../model/job';
 import type { Mm } from '../model/units';
 import { formatVolume } from '../model/units';
@@ -25,8 +25,8 @@ const NEAR_DATUM = 1000;
 /** The levels that the ground and the concrete reach over a span. */
 export function bandOver({ points, result }: Profile, wanted: Span): Band {
   const span = clipTo(extentOf(points), wanted) ?? extentOf(points);
-  const ground = groundOver(points, span);
-  const band = { low: lowestOf(ground).level - (result ? 0 : USUAL_DEPTH), high: highestOf(ground).level };
+  const band = levelRange(groundOver(points, span));
+  if (!result) band.low -= USUAL_DEPTH;
   for (const { bottomLevel, topLevel } of result ? treadsOver(result.segments, span) : []) {
     band.low = Math.min(band.low, bottomLevel);
     band.high = Math.max(band.high, topLevel);

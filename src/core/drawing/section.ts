@@ -2,7 +2,7 @@
 import { COURSE } from '../../config/rules';
 import { topsOver, treadsOver } from '../foundation/lookup';
 import type { Result } from '../foundation/types';
-import { clipTo, extentOf, groundOver, lowestOf } from '../ground/line';
+import { clipTo, extentOf, groundOver, levelRange } from '../ground/line';
 import type { Point, Span } from '../model/job';
 import type { Mm } from '../model/units';
 import { annotate } from './annotations';
@@ -36,7 +36,7 @@ function coursesPath({ job, tops }: Result, camera: Camera, plot: Size, view: Sp
   for (const top of topsOver(tops, view)) {
     const span = clipTo(view, top)!;
     const lowest = Math.max(top.level, levelAt(camera, plot.height));
-    const highest = Math.min(camera.top, lowestOf(groundOver(job.points, span)).level);
+    const highest = Math.min(camera.top, levelRange(groundOver(job.points, span)).low);
     for (let course = Math.floor((lowest - job.datum) / COURSE) + 1; job.datum + course * COURSE <= highest; course++) {
       const y = yOf(camera, job.datum + course * COURSE);
       path += line(xOf(camera, span.from), y, xOf(camera, span.to), y);
@@ -70,14 +70,7 @@ export function drawSection({ points, result }: Profile, camera: Camera, plot: S
   const ground = groundOver(points, view);
   const groundLine = traceGround(camera, ground);
   const foot = new Trace();
-  addLevel(
-    foot,
-    camera,
-    view,
-    view.from,
-    view.to,
-    Math.min(lowestOf(ground).level, levelAt(camera, plot.height + BLEED)),
-  );
+  addLevel(foot, camera, view, view.from, view.to, levelAt(camera, plot.height + BLEED));
   sheet.draw('earth', between(groundLine, foot.end()));
   if (result) drawFoundation(sheet, result, camera, view, groundLine);
   if (result && annotated) sheet.draw('minDepth', polyline(traceGround(camera, ground, result.job.minDepth)));

@@ -57,6 +57,17 @@ function topsOf(segments: readonly Segment[], steps: readonly Step[]): ConcreteT
   return tops;
 }
 
+/** A step has a shutter only if the top of the concrete really changes level where its overlap ends. */
+function placeShutters(steps: readonly Step[], tops: readonly ConcreteTop[]): void {
+  let near = 0;
+  for (const step of steps) {
+    const overlapEnd = step.chainage + (step.direction === 'down' ? step.overlap : -step.overlap);
+    while (near > 0 && tops[near].from > overlapEnd) near--;
+    while (near < tops.length - 1 && tops[near].from < overlapEnd) near++;
+    if (near > 0 && tops[near].from === overlapEnd) step.shutter = overlapEnd;
+  }
+}
+
 export function shapeConcrete(layout: Layout, thickness: Mm) {
   const segments = layout.map(({ startCh, endCh, bottomLevel }) => ({
     startCh,
@@ -66,11 +77,6 @@ export function shapeConcrete(layout: Layout, thickness: Mm) {
   }));
   const steps = segments.slice(1).map((after, index) => stepBetween(segments[index], after, thickness));
   const tops = topsOf(segments, steps);
-  const shutters = new Set(tops.slice(1).map(top => top.from));
-  for (const step of steps) {
-    const { from, to } = stepSpan(step);
-    const overlapEnd = step.direction === 'down' ? to : from;
-    if (shutters.has(overlapEnd)) step.shutter = overlapEnd;
-  }
+  placeShutters(steps, tops);
   return { segments, steps, tops };
 }

@@ -44,8 +44,10 @@ export function evaluate(job: Job, layoutKind: LayoutKind, layout: Layout, edits
     ...shaped,
     ...measure(job, shaped.steps, soundings),
     checks: verdicts.map(verdict => verdict.check),
-    warnings: verdicts
-      .flatMap(verdict => verdict.warnings)
-      .concat(warnOfMarksOutside(job), staleRemovals(layout, edits).map(warnOfStaleRemoval)),
+    warnings: ([] as Warning[]).concat(
+      ...verdicts.map(verdict => verdict.warnings),
+      warnOfMarksOutside(job),
+      staleRemovals(layout, edits).map(warnOfStaleRemoval),
+    ),
   };
 }

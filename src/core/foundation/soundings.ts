@@ -1,4 +1,4 @@
-import { groundOver, highestOf, lowestOf } from '../ground/line';
+import { levelBetween } from '../ground/line';
 import type { Point } from '../model/job';
 import type { Mm } from '../model/units';
 import type { Layout } from './types';
@@ -22,27 +22,37 @@ function dugArea(length: Mm, near: Mm, far: Mm): number {
   return deeper <= 0 ? 0 : (length * deeper * deeper) / (2 * Math.abs(near - far));
 }
 
-export function takeSoundings(points: readonly Point[], layout: Layout): Sounding[] {
-  return layout.map(({ startCh, endCh, bottomLevel }) => {
-    const line = groundOver(points, { from: startCh, to: endCh });
-    let depthArea = 0;
-    let digArea = 0;
-    for (let index = 1; index < line.length; index++) {
-      const length = line[index].chainage - line[index - 1].chainage;
-      const near = line[index - 1].level - bottomLevel;
-      const far = line[index].level - bottomLevel;
-      depthArea += (length * (near + far)) / 2;
-      digArea += dugArea(length, near, far);
-    }
-    const lowest = lowestOf(line);
-    const highest = highestOf(line);
-    return {
-      shallowest: lowest.level - bottomLevel,
-      shallowestAt: lowest.chainage,
-      deepest: highest.level - bottomLevel,
-      deepestAt: highest.chainage,
-      depthArea,
-      digArea,
+/** One pass along the run. The treads must run on from each other, from its start. */
+export function takeSoundings(points: readonly Point[], treads: Layout): Sounding[] {
+  let ahead = 1;
+  let ground = points[0].level;
+  return treads.map(({ startCh, endCh, bottomLevel }) => {
+    let near = ground - bottomLevel;
+    const sounding = {
+      shallowest: near,
+      shallowestAt: startCh,
+      deepest: near,
+      deepestAt: startCh,
+      depthArea: 0,
+      digArea: 0,
     };
+    for (let from = startCh; from < endCh;) {
+      if (points[ahead].chainage === from) ahead++;
+      const to = Math.min(endCh, points[ahead].chainage);
+      ground = levelBetween(points[ahead - 1], points[ahead], to);
+      const far = ground - bottomLevel;
+      sounding.depthArea += ((to - from) * (near + far)) / 2;
+      sounding.digArea += dugArea(to - from, near, far);
+      if (far < sounding.shallowest) {
+        sounding.shallowest = far;
+        sounding.shallowestAt = to;
+      } else if (far > sounding.deepest) {
+        sounding.deepest = far;
+        sounding.deepestAt = to;
+      }
+      from = to;
+      near = far;
+    }
+    return sounding;
   });
 }

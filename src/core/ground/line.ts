@@ -30,13 +30,19 @@ export function groundAt(points: readonly Point[], chainage: Mm): Mm {
 
 /** The ground over a span of the run: its two ends, and the points between them. */
 export function groundOver(points: readonly Point[], { from, to }: Span): Point[] {
-  let next = straightAt(points, from);
-  const line = [{ chainage: from, level: levelBetween(points[next - 1], points[next], from) }];
-  while (points[next].chainage < to) line.push(points[next++]);
-  line.push({ chainage: to, level: levelBetween(points[next - 1], points[next], to) });
+  const last = byChainage.left(points, to, 1, points.length - 1);
+  const line = points.slice(Math.min(straightAt(points, from), last) - 1, last + 1);
+  line[0] = { chainage: from, level: groundAt(points, from) };
+  line[line.length - 1] = { chainage: to, level: groundAt(points, to) };
   return line;
 }
 
-/** The first of the lowest points. */
-export const lowestOf = (line: readonly Point[]): Point => line.reduce((a, b) => (b.level < a.level ? b : a));
-export const highestOf = (line: readonly Point[]): Point => line.reduce((a, b) => (b.level > a.level ? b : a));
+/** The lowest and the highest level of a line. */
+export function levelRange(line: readonly Point[]): { low: Mm; high: Mm } {
+  let [low, high] = [Infinity, -Infinity];
+  for (let index = 0; index < line.length; index++) {
+    low = Math.min(low, line[index].level);
+    high = Math.max(high, line[index].level);
+  }
+  return { low, high };
+}

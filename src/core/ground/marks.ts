@@ -6,7 +6,7 @@ import { accept, readForm, refuse, type FormReading, type Reading } from '../mod
 import type { DeeperMark, Mark } from '../model/records';
 import { formatMetres, type Mm } from '../model/units';
 import { formatCount } from '../model/words';
-import { clipTo, extentOf, groundOver, lowestOf } from './line';
+import { clipTo, extentOf, groundOver, levelRange } from './line';
 
 export const TOO_MANY_MARKS = `A run can have ${formatCount(LIMITS.markedLengths)} marked lengths and corners at most.`;
 export const MARK_NAMES = { deeper: 'Go deeper', keepClear: 'Keep clear' } as const;
@@ -25,8 +25,8 @@ function readMarkLevel(mark: DeeperMark, span: Span | null, points: readonly Poi
   const typed = readMarkValue(mark);
   if (!typed.ok || mark.by === 'level') return typed;
   const run = extentOf(points);
-  const ground = lowestOf(groundOver(points, (span && clipTo(run, span)) ?? run));
-  return checkRange(Math.floor(ground.level) - typed.value, 'level at that depth', RANGES.level);
+  const ground = levelRange(groundOver(points, (span && clipTo(run, span)) ?? run));
+  return checkRange(Math.floor(ground.low) - typed.value, 'level at that depth', RANGES.level);
 }
 
 export type MarkValues = Span & { value: Mm };

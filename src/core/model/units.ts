@@ -8,8 +8,15 @@ export const toMetres = (length: Mm): Metres => length / 1000;
 /** The nearest whole number. An exact half goes up. */
 export const roundHalfUp = (value: number): number => Math.floor(value + 0.5);
 
+/** A long run names tens of thousands of steps with each edit, and `toFixed` is several times slower than this. */
+const DECIMALS = Array.from({ length: 1000 }, (_, millimetres) => `.${String(millimetres).padStart(3, '0')}`);
+
 /** Metres to three decimals, without the unit: 9600 is "9.600". */
-export const formatMetres = (length: Mm): string => (roundHalfUp(length) / 1000).toFixed(3);
+export function formatMetres(length: Mm): string {
+  const whole = roundHalfUp(length);
+  const size = Math.abs(whole);
+  return `${whole < 0 ? '-' : ''}${Math.floor(size / 1000)}${DECIMALS[size % 1000]}`;
+}
 
 /** Two decimals, without the unit. Passing through whole mm³ keeps 0.945 an exact half, which shows as 0.95. */
 export const formatVolume = (volume: CubicMetres): string =>

@@ -5,6 +5,7 @@ import { usersMarks } from '../ground/marks';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
+import type { Rows } from '../ground/rowEdits';
 import type { Draft } from './draft';
 import type { State } from './state';
 
@@ -28,11 +29,16 @@ export const selectProject = (state: State, id: string) => state.library.project
 /** The worked example belongs to no project. */
 export const selectOpenProject = (state: State) => selectProject(state, selectRun(state).projectId);
 
-export const selectRowIds = derive([selectRows], rows => rows.map(row => row.id), {
-  memoizeOptions: {
-    resultEqualityCheck: (a: string[], b: string[]) => a.length === b.length && a.every((id, index) => id === b[index]),
-  },
-});
+/** Typing changes a row but not its id, so it leaves the list of rows alone. */
+const indexRows = lruMemoize(
+  (rows: Rows) => ({ ids: rows.map(row => row.id), indices: new Map(rows.map((row, index) => [row.id, index])) }),
+  (a: Rows, b: Rows) => a.length === b.length && a.every((row, index) => row === b[index] || row.id === b[index].id),
+);
+const selectRowIndex = derive([selectRows], indexRows);
+
+export const selectRowIds = (state: State) => selectRowIndex(state).ids;
+/** -1 where no row has the id. */
+export const indexOfRow = (state: State, id = ''): number => selectRowIndex(state).indices.get(id) ?? -1;
 export const selectGround = derive([selectRows], resolveGround);
 
 /** Leaves out all that the solver does not read, so that a nudge or a new name keeps the same job. */

@@ -1,5 +1,5 @@
-import { deletePoint, indexOfRow, insertPointAfter, toggleCorner } from '../../../core/store/actions/points';
-import { selectRows } from '../../../core/store/selectors';
+import { deletePoint, insertPointAfter, toggleCorner } from '../../../core/store/actions/points';
+import { indexOfRow, selectRows } from '../../../core/store/selectors';
 import { Menu } from '../../ui/Sheet';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
 

@@ -9,7 +9,7 @@ import type { InputMode } from '../../../core/model/records';
 import { formatCount, inMetres } from '../../../core/model/words';
 import { changeRowMode, flipRowSign, leaveCell, moveToNextCell, typeInCell } from '../../../core/store/actions/points';
 import { cellEntered } from '../../../core/store/hand';
-import { selectGround, selectRows } from '../../../core/store/selectors';
+import { indexOfRow, selectGround, selectRows } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { Button, Touch } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
@@ -32,14 +32,15 @@ const LEVEL_ONLY = INPUT_MODES.map(option => ({ ...option, disabled: option.valu
 /** Not shown beside text that carries its own, such as "1 in 40". */
 const AFFIXES = { level: { unit: 'm' }, grade: { unit: '%' }, ratio: { before: '1 in' } };
 
-function selectRow(state: State, id: string, index: number) {
+function selectRow(state: State, id: string) {
   const ground = selectGround(state);
-  const row = selectRows(state)[index];
+  const index = indexOfRow(state, id);
   const { chainage, inputValue } = ground.refusals.get(index) ?? {};
   const { cell, summoned } = state.hand;
   return {
     // The list hears of a deletion one render after its rows do.
-    row: row?.id === id ? row : null,
+    row: index < 0 ? null : selectRows(state)[index],
+    index,
     level: ground.resolved[index]?.level,
     chainage,
     inputValue,
@@ -128,14 +129,13 @@ const SignControl = memo(function SignControl({
 
 interface Props {
   id: string;
-  index: number;
   onMenu(id: string): void;
 }
 
-export const PointRow = memo(function PointRow({ id, index, onMenu }: Props) {
+export const PointRow = memo(function PointRow({ id, onMenu }: Props) {
   const rules = useRules();
-  const select = useCallback((state: State) => selectRow(state, id, index), [id, index]);
-  const { row, level, inHand, summons, ...refusals } = useAppSelector(select, shallowEqual);
+  const select = useCallback((state: State) => selectRow(state, id), [id]);
+  const { row, index, level, inHand, summons, ...refusals } = useAppSelector(select, shallowEqual);
   const chainage = useCell(id, 'chainage', row?.chainage ?? '', refusals.chainage, summons, inHand);
   const value = useCell(id, 'inputValue', row?.inputValue ?? '', refusals.inputValue, summons, inHand);
   if (!row) return null;

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { shallowEqual } from 'react-redux';
 import { editRun } from '../../../core/store/actions/edit';
-import { addPoint, indexOfRow } from '../../../core/store/actions/points';
+import { addPoint } from '../../../core/store/actions/points';
 import { cellSummoned } from '../../../core/store/hand';
-import { selectRowIds, selectRun } from '../../../core/store/selectors';
+import { indexOfRow, selectRowIds, selectRun } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/Choice';
 import { Heading, Note } from '../../ui/Text';
@@ -89,9 +89,7 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
 
   // The key stops a recycled cell from carrying one row's focus and errors to another.
   const renderRow = useCallback(
-    ({ item, index }: ListRenderItemInfo<string>) => (
-      <PointRow key={item} id={item} index={index} onMenu={setMenuFor} />
-    ),
+    ({ item }: ListRenderItemInfo<string>) => <PointRow key={item} id={item} onMenu={setMenuFor} />,
     [],
   );
   return (
@@ -99,8 +97,6 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
       <FlashList
         ref={list}
         data={ids}
-        // Without it, a row that moves keeps its old index.
-        extraData={ids}
         keyExtractor={keyOf}
         renderItem={renderRow}
         renderScrollComponent={ScrollClearOfKeyboard}

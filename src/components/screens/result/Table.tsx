@@ -1,6 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { range } from 'd3-array';
-import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import { Touch } from '../../ui/Button';
@@ -26,8 +35,7 @@ interface Props extends PanelProps {
   shown?: number;
 }
 
-/** A virtualised table. Each row reads its own figures, so the list is redrawn only when its length changes. */
-export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
+const List = memo(function List({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
   const list = useRef<FlashListRef<number>>(null);
   const indices = useMemo(() => range(count), [count]);
   const renderRow = useCallback<ListRenderItem<number>>(
@@ -49,6 +57,9 @@ export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onG
     />
   );
 });
+
+/** A virtualised table. Each row reads its own figures at once, so a change in the list's length can wait a frame. */
+export const Table = (props: Props) => <List {...props} count={useDeferredValue(props.count)} />;
 
 interface TitleProps {
   /** Small words before the title. */

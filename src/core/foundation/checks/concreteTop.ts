@@ -1,9 +1,9 @@
 import { RANGES } from '../../../config/limits';
 import { COURSE } from '../../../config/rules';
-import { groundOver, lowestOf } from '../../ground/line';
 import type { GoDeeper, Point } from '../../model/job';
 import type { Mm } from '../../model/units';
 import { atChainage, inMetres } from '../../model/words';
+import { takeSoundings } from '../soundings';
 import { judge, type Built } from './judge';
 
 /** The next thickness of whole courses: the one above, unless that is past the limit. */
@@ -33,22 +33,19 @@ const aboveOrBelow = (height: Mm, what: string) =>
   height > 0 ? `${inMetres(Math.ceil(height))} above ${what}` : `${inMetres(Math.floor(-height))} below ${what}`;
 
 export function checkAboveGround({ job, tops }: Built) {
-  const items = tops.map(top => {
-    const ground = lowestOf(groundOver(job.points, top));
-    return { chainage: ground.chainage, height: top.level - ground.level };
-  });
+  const surfaces = tops.map(({ from, to, level }) => ({ startCh: from, endCh: to, bottomLevel: level }));
   return judge({
     id: 'aboveGround',
     name: 'Concrete under ground',
     source: 'The ground profile',
     severity: 'caution',
-    items,
+    items: takeSoundings(job.points, surfaces),
     byStretch: true,
-    excess: ({ height }) => height,
-    at: ({ chainage }) => chainage,
-    finding: ({ height }) => `Top is ${aboveOrBelow(height, 'ground')}`,
-    warning: ({ chainage, height }) =>
-      `Concrete above ground at ${atChainage(chainage)}, by ${inMetres(Math.ceil(height))}`,
+    excess: ({ shallowest }) => -shallowest,
+    at: ({ shallowestAt }) => shallowestAt,
+    finding: ({ shallowest }) => `Top is ${aboveOrBelow(-shallowest, 'ground')}`,
+    warning: ({ shallowest, shallowestAt }) =>
+      `Concrete above ground at ${atChainage(shallowestAt)}, by ${inMetres(Math.ceil(-shallowest))}`,
   });
 }
 

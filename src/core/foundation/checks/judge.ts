@@ -37,24 +37,30 @@ export interface Rule<Item> {
   byStretch?: boolean;
 }
 
-export function judge<Item>(rule: Rule<Item>): Verdict {
-  const { id, name, source, severity, items } = rule;
-  const failures: { item: Item; excess: number }[] = [];
+/** The worst item, the earliest of equals, and every failure in the order of the items. */
+function examine<Item>({ items, excess: excessOf, at, byStretch = false }: Rule<Item>) {
+  const failures: Item[] = [];
   let worst: Item | undefined;
   let worstExcess = -Infinity;
-  let inStretch = false;
-  for (const item of items) {
-    const excess = rule.excess(item);
-    const isEarlierTie = excess === worstExcess && (rule.at(item) ?? 0) < (rule.at(worst!) ?? 0);
-    if (excess > worstExcess || isEarlierTie) {
+  let stretchExcess = 0;
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index];
+    const excess = excessOf(item);
+    if (excess > worstExcess || (excess === worstExcess && (at(item) ?? 0) < (at(worst!) ?? 0))) {
       worst = item;
       worstExcess = excess;
     }
-    if (excess > 0 && !inStretch) failures.push({ item, excess });
-    else if (inStretch && excess > failures[failures.length - 1].excess)
-      failures[failures.length - 1] = { item, excess };
-    inStretch = excess > 0 && rule.byStretch === true;
+    if (excess > stretchExcess) failures[failures.length - (stretchExcess > 0 ? 1 : 0)] = item;
+    stretchExcess = byStretch && excess > 0 ? Math.max(excess, stretchExcess) : 0;
   }
+  return { worst, failures };
+}
+
+export function judge<Item>(rule: Rule<Item>): Verdict {
+  const { id, name, source, severity } = rule;
+  const { worst, failures } = examine(rule);
+  const worstAt = failures.indexOf(worst!);
+  if (worstAt > 0) failures.unshift(...failures.splice(worstAt, 1));
   return {
     check: {
       id,
@@ -64,14 +70,12 @@ export function judge<Item>(rule: Rule<Item>): Verdict {
       finding: worst === undefined ? 'No steps' : rule.finding(worst),
       chainage: worst === undefined ? null : rule.at(worst),
     },
-    warnings: failures
-      .sort((a, b) => b.excess - a.excess)
-      .map(({ item }) => ({
-        cause: id,
-        severity,
-        text: rule.warning(item),
-        chainage: rule.at(item),
-        remedy: rule.remedy?.(item),
-      })),
+    warnings: failures.map(item => ({
+      cause: id,
+      severity,
+      text: rule.warning(item),
+      chainage: rule.at(item),
+      remedy: rule.remedy?.(item),
+    })),
   };
 }

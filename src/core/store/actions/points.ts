@@ -8,13 +8,10 @@ import type { InputMode } from '../../model/records';
 import { formatMetres, type Mm } from '../../model/units';
 import { countOf, inMetres, signed } from '../../model/words';
 import { cellSummoned, fieldLeft, handEmptied, type Cell } from '../hand';
-import { selectGround, selectRows, selectRun } from '../selectors';
+import { indexOfRow, selectGround, selectRows, selectRun } from '../selectors';
 import { announced } from '../session';
-import type { State, Thunk } from '../state';
+import type { Thunk } from '../state';
 import { editRows } from './edit';
-
-export const indexOfRow = (state: State, rowId: string | undefined): number =>
-  selectRows(state).findIndex(row => row.id === rowId);
 
 /** A field can still report after an undo has taken its row away. */
 const editRow =
