@@ -1,6 +1,5 @@
 import { CommanderError } from 'commander';
-import { evaluate } from '../src/core/foundation/evaluate';
-import { solve } from '../src/core/foundation/solver/solve';
+import { calculate } from '../src/core/foundation/calculate';
 import { readJob, type Problem } from '../src/core/ground/readJob';
 import { finish } from '../src/core/model/task';
 import { BadInput } from './badInput';
@@ -20,14 +19,13 @@ function placeOf(problem: Problem): string {
   return problem.place === 'mark' ? problem.id : `Point ${problem.index + 1}`;
 }
 
-async function calculate(args: readonly string[], { stdin, out, err }: Terminal): Promise<void> {
+async function answer(args: readonly string[], { stdin, out, err }: Terminal): Promise<void> {
   const request = readArguments(args, out);
   const survey = await loadSurvey(request, stdin);
   const { job, problem } = readJob(request.run, survey.rows);
   if (!job) throw new BadInput(`${placeOf(problem)}: ${problem.refusal.error}`);
 
-  const { layout } = request.run;
-  const result = evaluate(job, layout, finish(solve(job, layout)), request.edits);
+  const result = finish(calculate(job, request.run.layout, request.edits));
   const notes = surveyNotes(survey);
   out(request.json ? asJson(result) : asText(result, notes));
   // The JSON has no place for them.
@@ -37,7 +35,7 @@ async function calculate(args: readonly string[], { stdin, out, err }: Terminal)
 /** Returns the exit status. */
 export async function run(args: readonly string[], terminal: Terminal): Promise<number> {
   try {
-    await calculate(args, terminal);
+    await answer(args, terminal);
     return 0;
   } catch (error) {
     if (error instanceof CommanderError && error.exitCode === 0) return 0;

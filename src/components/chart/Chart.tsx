@@ -56,14 +56,12 @@ const Axes = memo(function Axes({ painted, live, size }: Omit<LayerProps, 'child
 function SizedChart({ points, result, selection, onSelect, controls, size }: Props & { size: Size }) {
   const profile = useMemo(() => ({ points, result }), [points, result]);
   const plot = useMemo(() => plotWithin(size, true), [size]);
-  const { stage, camera, moveTo } = useCamera(profile, plot);
+  const { stage, camera, live, moveTo } = useCamera(profile, plot);
   const section = useMemo(() => drawSection(profile, camera, plot, true), [profile, camera, plot]);
 
   const selectedX = selection && xOf(camera, selection.chainage);
   const spotX = selection?.kind === 'spot' ? selectedX : null;
-  const live = useSharedValue(camera);
   const cursorX = useSharedValue(spotX);
-  useLayoutEffect(() => live.set(camera), [live, camera]);
   useLayoutEffect(() => cursorX.set(spotX), [cursorX, spotX]);
 
   // They keep their identity, so that an edit does not set the gestures up again.

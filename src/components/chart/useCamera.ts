@@ -1,10 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { isFitted, showBand, spanInView, type Camera, type Size, type Stage } from '../../core/drawing/camera';
 import { bandOver, holds, MARGINS, stageOf, type Profile } from '../../core/drawing/profile';
 
-export interface View {
+interface View {
   stage: Stage;
   camera: Camera;
+  /** The camera as the fingers move it, which comes back to `camera` after every move. */
+  live: SharedValue<Camera>;
   /** Null goes back to the fitted view. */
   moveTo(camera: Camera | null): void;
 }
@@ -24,9 +27,12 @@ export function useCamera(profile: Profile, plot: Size): View {
     return profile.result ? showBand(moved, stage, bandOver(profile, spanInView(moved, stage)), MARGINS) : moved;
   }, [moved, stage, profile]);
 
+  const live = useSharedValue(camera);
+  useLayoutEffect(() => live.set(camera), [live, camera, moved]);
+
   const moveTo = (next: Camera | null) => {
     setMoved(next);
     if (!next) setSetting(fitAfresh());
   };
-  return { stage, camera, moveTo };
+  return { stage, camera, live, moveTo };
 }

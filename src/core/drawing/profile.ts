@@ -35,7 +35,7 @@ export function bandOver({ points, result }: Profile, wanted: Span): Band {
 }
 
 /** The band to fit: the profile's, and the datum if it is near. */
-export function framingOf(profile: Profile, span: Span = extentOf(profile.points)): Band {
+function framingOf(profile: Profile, span: Span): Band {
   const { low, high } = bandOver(profile, span);
   const datum: Mm = profile.result?.job.datum ?? high;
   const isNear = datum > low - NEAR_DATUM && datum < high + NEAR_DATUM;

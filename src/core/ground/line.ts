@@ -16,7 +16,7 @@ export function clipTo(run: Span, { from, to }: Span): Span | null {
 }
 
 /** The index of the point that ends the straight at this chainage. */
-export const straightAt = (points: readonly Point[], chainage: Mm): number =>
+const straightAt = (points: readonly Point[], chainage: Mm): number =>
   byChainage.right(points, chainage, 1, points.length - 1);
 
 /** Multiplying first keeps a whole-millimetre answer exact. */

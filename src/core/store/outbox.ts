@@ -28,16 +28,15 @@ export class Outbox {
   }
 
   private async writeAll(): Promise<void> {
-    if (this.waiting.size === 0) return;
-    let failed = false;
+    const failed: string[] = [];
     for (const [path, write] of this.waiting) {
       try {
         await write();
         if (this.waiting.get(path) === write) this.waiting.delete(path);
       } catch {
-        failed = true;
+        failed.push(path);
       }
     }
-    this.onSettled(failed);
+    this.onSettled(failed.some(path => this.waiting.has(path)));
   }
 }

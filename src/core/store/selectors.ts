@@ -6,6 +6,7 @@ import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
 import type { Rows } from '../ground/rowEdits';
+import type { Run } from '../model/records';
 import type { Draft } from './draft';
 import type { State } from './state';
 
@@ -26,6 +27,9 @@ export const selectCanUndo = (state: State) => state.draft.past.length > 0;
 export const selectCanRedo = (state: State) => state.draft.future.length > 0;
 
 export const selectProject = (state: State, id: string) => state.library.projects.find(project => project.id === id);
+/** False for the worked example, and for a run that has been deleted. */
+export const isKept = (state: State, { id, projectId }: Run): boolean =>
+  state.library.runs[projectId]?.some(run => run.id === id) ?? false;
 /** The worked example belongs to no project. */
 export const selectOpenProject = (state: State) => selectProject(state, selectRun(state).projectId);
 

@@ -5,7 +5,7 @@ import { createAutosolver } from './autosolve';
 import { draftOpened } from './draft';
 import { library } from './library';
 import { Saver } from './saver';
-import { selectOpenProject } from './selectors';
+import { isKept } from './selectors';
 import { premiumChecked, savingSettled, settingsChanged } from './session';
 import { rootReducer, type Context, type State } from './state';
 
@@ -19,7 +19,7 @@ const followDraft =
       const outcome = next(action);
       const after = getState().draft.present;
       if (!after || after === before) return outcome;
-      if (before && !draftOpened.match(action) && selectOpenProject(getState())) {
+      if (before && !draftOpened.match(action) && isKept(getState(), after.run)) {
         const run = { ...after.run, updatedAt: now() };
         saver.saveRun({ run, rows: after.rows }, before.rows);
         dispatch(library.actions.runChanged(run));

@@ -101,6 +101,7 @@ export function Entry({ note, selected, testID, onPress, children, ...title }: E
       testID={testID}
       onPress={onPress}
       aria-pressed={selected}
+      accessibilityState={{ selected }}
       style={[styles.row, rules.above, selected && rules.selected]}
     >
       <Title {...title} />

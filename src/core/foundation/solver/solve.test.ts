@@ -3,7 +3,7 @@ import type { LayoutKind } from '../../model/records';
 import { finish } from '../../model/task';
 import { brokenRules } from '../testing/brokenRules';
 import { solveExhaustively } from '../testing/exhaustive';
-import { jobOn, LAYOUT_KINDS, layoutKindsFor, mirrored, shifted } from '../testing/jobs';
+import { jobOn, layoutKindsFor, mirrored, shifted } from '../testing/jobs';
 import { outcomeOf } from '../testing/measure';
 import { solve } from './solve';
 

@@ -1,9 +1,7 @@
 import fc from 'fast-check';
-import { COURSE, LAYOUTS } from '../../../config/rules';
+import { COURSE, LAYOUT_KINDS, LAYOUTS } from '../../../config/rules';
 import type { Job, Span } from '../../model/job';
 import type { LayoutKind } from '../../model/records';
-
-export const LAYOUT_KINDS = Object.keys(LAYOUTS) as LayoutKind[];
 
 /** A job with the default parameters, from [chainage, level] pairs in millimetres. */
 export const jobOn = (points: readonly (readonly number[])[], changes: Partial<Job> = {}): Job => ({

@@ -17,13 +17,24 @@ export interface PointCells {
 }
 
 /** In "5,10,25" a decimal comma or a thousands mark may have split a figure, and moved the rest along. */
-function hasSplitFigure(table: SurveyTable, { cells }: FileRow, lastUsed: number, chosen: boolean): boolean {
+function hasSplitFigure(
+  table: SurveyTable,
+  { cells }: FileRow,
+  lastUsed: number,
+  chosen: boolean,
+  inWordColumn: boolean,
+): boolean {
   if (table.separator !== ',' || !isFigure(cells[lastUsed + 1] ?? '')) return false;
   const headed = table.header?.cells.length ?? 0;
+  const isStray = inWordColumn && /^\d+$/.test(cells[lastUsed + 1]) && /^[+-]?\d+$/.test(cells[lastUsed]);
   const pastHeadings = headed > 0 && !chosen && cells.slice(headed).some(isFigure);
-  if (!pastHeadings && cells.length <= Math.max(headed, table.usualCells)) return false;
+  if (!pastHeadings && !isStray && cells.length <= Math.max(headed, table.usualCells)) return false;
   return cells.slice(0, lastUsed + 1).some((cell, index) => /^[+-]?\d+$/.test(cell) && /^\d/.test(cells[index + 1]));
 }
+
+/** A column that mostly holds words or nothing, so that bare digits in it are out of place. */
+const holdsNotes = ({ body }: SurveyTable, column: number): boolean =>
+  body.filter(({ cells }) => isFigure(cells[column] ?? '')).length <= body.length / 2;
 
 /** Spaces leave no empty cell, so after a gap every figure stands in the wrong column. */
 function figuresNeeded({ separator, columns, usualFigures }: SurveyTable): number {
@@ -62,6 +73,7 @@ export function pickCells(
   const lastUsed = Math.max(...alongs, columns.value);
   const readValue = valueReader(table, columns);
   const needed = figuresNeeded(table);
+  const notesFollow = holdsNotes(table, lastUsed + 1);
   const picked: PointCells[] = [];
 
   for (const row of table.body) {
@@ -79,8 +91,8 @@ export function pickCells(
         stopBefore(line),
       ]);
     }
-    if (hasSplitFigure(table, row, lastUsed, choices.columns !== undefined)) {
-      const cause = 'There are more figures than columns, so a comma may have split a number. Write 10,5 as 10.5.';
+    if (hasSplitFigure(table, row, lastUsed, choices.columns !== undefined, notesFollow)) {
+      const cause = 'There is a figure too many, so a comma may have split a number. Write 10,5 as 10.5.';
       return rowObstacle(line, cause, [leaveOut(line, choices)]);
     }
     if (needed > 2 && isFigure(value) && countFigures(cells) < needed) {

@@ -35,6 +35,9 @@ const withFigures = ({ columns, usualCells }: SurveyTable): number[] =>
 const countsByOne = ({ body }: SurveyTable, column: number): boolean =>
   body.every(({ cells }, index) => Number(cells[column]) === Number(body[0].cells[column]) + index);
 
+const increases = ({ body }: SurveyTable, column: number): boolean =>
+  body.every(({ cells }, index) => index === 0 || Number(cells[column]) > Number(body[index - 1].cells[column]));
+
 /** Each way of placing the points that the headings offer. */
 function headedAlongs(table: SurveyTable): Along[] {
   const hasFigures = (index: number) => table.columns[index].hasFigures;
@@ -98,10 +101,11 @@ export function findColumns(table: SurveyTable): SurveyColumns | Obstacle {
   const figures = withFigures(table);
   const list = (indexes: number[]) => listColumns(indexes.map(index => table.columns[index]));
   const unknown = figures.filter(index => table.columns[index].role !== 'other');
+  const increasing = unknown.filter(index => increases(table, index));
   const answers = answersFrom(
     table,
-    alongs.length > 0 ? alongs : unknown.map(chainage => ({ chainage })),
-    values.length > 0 ? values : unknown,
+    alongs.length > 0 ? alongs : (increasing.length > 0 ? increasing : unknown).map(chainage => ({ chainage })),
+    values.length > 0 ? values : figures.filter(index => !countsByOne(table, index)),
   );
   const ask = (message: string): Obstacle => ({ message, ask: 'columns', answers });
   if (figures.length < 2) return ask('A survey needs two columns of figures: a chainage and a level.');

@@ -12,6 +12,11 @@ test.each([
   ['a slip in a figure', '0.000,10\n10.500.2,11\n20.500,12', /^Row 2: “10.500.2” is not a number/],
   ['another separator in one row', '0,10\n5;11\n9,12', /^Row 2: “5;11”/],
   ['a decimal comma among commas', '0,10\n5,10,2\n9,11', /^Row 2: .*comma may have split/],
+  [
+    'a decimal comma that spills into a note',
+    'ch,level,note\n0,10.5,kerb\n5,10,2\n9,11,',
+    /^Row 3: .*comma may have split/,
+  ],
   ['decimal commas in every row', 'ch,level\n0,0,10,5\n5,0,11,5', /^Row 2: .*comma may have split/],
   ['a gap among spaces', 'ch level invert\n0 10 8\n5    7\n9 11 6', /^Row 3: A figure is missing/],
   ['ditto marks', '0,10,kerb\n5,11,"\n9,12,"\n15,13,wall', /^Row 2: A quotation mark/],
@@ -54,6 +59,13 @@ describe('columns', () => {
     expect(outcomesOf('Chainage,Offset,Level\n0,1,10\n5,2,11')).toEqual({
       'Chainage from Chainage, level from Level': pairs(0, 10, 5, 11),
       'Chainage from Offset, level from Level': pairs(1, 10, 2, 11),
+    });
+  });
+
+  test('offers only rising figures as the chainage, and every other column as the level', () => {
+    expect(outcomesOf('Tape,Rod,Bank\n0,10,3\n5,9,3')).toEqual({
+      'Chainage from Tape, level from Rod': pairs(0, 10, 5, 9),
+      'Chainage from Tape, level from Bank': pairs(0, 3, 5, 3),
     });
   });
 

@@ -1,7 +1,7 @@
 import { newId, now } from '../../model/identity';
 import type { Report, Run } from '../../model/records';
 import { library } from '../library';
-import { selectProject, selectRun } from '../selectors';
+import { isKept, selectProject, selectRun } from '../selectors';
 import type { State, Thunk } from '../state';
 
 const { reportAdded, reportRemoved } = library.actions;
@@ -22,8 +22,7 @@ export const saveReport =
     const id = newId();
     const report = { id, runId: run.id, fileUri: await services.reportFiles.save(id, html), createdAt: now() };
     // The run can be deleted while a long report renders.
-    const runs = getState().library.runs[run.projectId];
-    if (!runs?.some(other => other.id === run.id)) return saver.removeReport(run, report);
+    if (!isKept(getState(), run)) return saver.removeReport(run, report);
     dispatch(reportAdded({ projectId: run.projectId, report }));
     saver.saveReport(run, report);
   };

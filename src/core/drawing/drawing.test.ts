@@ -1,0 +1,82 @@
+import fc from 'fast-check';
+import { calculate } from '../foundation/calculate';
+import { anyJob, jobOn } from '../foundation/testing/jobs';
+import { finish } from '../model/task';
+import { drawAxes } from './axes';
+import { chainageAt, panBy, spanInView, transformBetween, xOf, yOf, zoomAbout } from './camera';
+import { MARGINS, stageOf } from './profile';
+import { drawSection } from './section';
+import { LABEL_SIZE, textWidth } from './shapes';
+
+const PLOT = { width: 330, height: 270 };
+const profileOf = (job, nudgeOffset = 0) => ({
+  points: job.points,
+  result: finish(calculate(job, 'follow', { nudgeOffset, removedStepIds: [] })),
+});
+const SLOPE = profileOf(
+  jobOn([
+    [0, 100_000],
+    [40_000, 96_000],
+  ]),
+);
+const STAGE = stageOf(SLOPE, PLOT, MARGINS);
+
+test('a distant datum is pinned to the edge, and does not flatten the profile', () => {
+  expect(yOf(STAGE.fitted, 95_000) - yOf(STAGE.fitted, 100_000)).toBeGreaterThan(PLOT.height / 2);
+  expect(drawSection(SLOPE, STAGE.fitted, PLOT, true).labels[0].text).toBe('Datum 0.000 ↓');
+});
+
+test('zooming keeps what is under the fingers, and the view cannot leave the run', () => {
+  const zoomed = zoomAbout(STAGE.fitted, STAGE, 3, 100, 120);
+  expect(chainageAt(zoomed, 100)).toBeCloseTo(chainageAt(STAGE.fitted, 100), 6);
+  expect(spanInView(panBy(zoomed, STAGE, -1e6, 0), PLOT).to).toBeCloseTo(spanInView(STAGE.fitted, PLOT).to, 6);
+  expect(zoomAbout(zoomed, STAGE, 0.01, 0, 0).xScale).toBe(STAGE.fitted.xScale);
+});
+
+test('a moved picture lands where the redrawn one will', () => {
+  const live = panBy(zoomAbout(STAGE.fitted, STAGE, 7, 200, 150), STAGE, 30, -10);
+  const { translateX, translateY, scaleX, scaleY } = Object.assign({}, ...transformBetween(STAGE.fitted, live, PLOT));
+  expect(165 + (xOf(STAGE.fitted, 25_000) - 165) * scaleX + translateX).toBeCloseTo(xOf(live, 25_000), 6);
+  expect(135 + (yOf(STAGE.fitted, 97_000) - 135) * scaleY + translateY).toBeCloseTo(yOf(live, 97_000), 6);
+});
+
+test('at any zoom, labels never collide and every figure is a number', () =>
+  fc.assert(
+    fc.property(
+      anyJob({ slopes: 6, slopeLength: 6000, slopeRise: 1500, marks: 3 }),
+      fc.integer({ min: -2, max: 20 }),
+      fc.nat(40),
+      fc.nat(330),
+      (job, nudge, zoom, x) => {
+        const profile = profileOf(job, nudge);
+        const stage = stageOf(profile, PLOT, MARGINS);
+        const camera = zoomAbout(stage.fitted, stage, 1 + zoom, x, 135);
+        for (const { shapes, labels } of [
+          drawSection(profile, camera, PLOT, true),
+          drawAxes(camera, { width: 377, height: 304 }, true),
+        ]) {
+          expect(JSON.stringify([shapes, labels])).not.toMatch(/NaN|Infinity|null|undefined/);
+          const touch = (a, b) =>
+            Math.abs(a.x - b.x) < (textWidth(a.text) + textWidth(b.text)) / 2 && Math.abs(a.y - b.y) < LABEL_SIZE;
+          expect(labels.filter((label, index) => labels.slice(0, index).some(other => touch(label, other)))).toEqual(
+            [],
+          );
+        }
+      },
+    ),
+    { seed: 6, numRuns: 150 },
+  ));
+
+test('a long run is drawn at the cost of its pixels, and keeps a narrow ditch', () => {
+  const points = Array.from({ length: 20_000 }, (_, index) => ({
+    chainage: index * 500,
+    level: index === 7777 ? 5000 : 10_000,
+  }));
+  const profile = { points, result: null };
+  const camera = stageOf(profile, PLOT, MARGINS).fitted;
+  const vertices = drawSection(profile, camera, PLOT, true)
+    .shapes.find(({ pen }) => pen === 'ground')
+    .path.split('L');
+  expect(vertices.length).toBeLessThan(2 * PLOT.width);
+  expect(Math.max(...vertices.map(vertex => Number(vertex.split(' ')[1])))).toBeCloseTo(yOf(camera, 5000), 0);
+});

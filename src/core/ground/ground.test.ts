@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+import { DEFAULT_PARAMETERS } from '../../config/defaults';
+import { readParameters } from './parameters';
+import { readJob } from './readJob';
+import { resolveGround } from './resolve';
+import { appendRows, changeMode, deleteRow, insertRowAfter } from './rowEdits';
+
+const rowsOf = (...rows) =>
+  appendRows(
+    [],
+    'run',
+    rows.map(([chainage, value, inputMode = 'level']) => ({
+      chainage: String(chainage),
+      inputMode,
+      inputValue: String(value),
+    })),
+  );
+const levelsOf = rows => resolveGround(rows).resolved.map(point => point?.level);
+const RUN = { ...DEFAULT_PARAMETERS, datumMode: 'site', layout: 'follow', closed: false, marks: [] };
+const problemOf = (rows, changes = {}) => readJob({ ...RUN, ...changes }, rows).problem;
+const errorOf = (rows, changes?) => problemOf(rows, changes)?.refusal.error ?? null;
+const SLOPE = rowsOf([0, 10], [10, 9]);
+const mark = (from, to, changes = {}) => ({ id: 'mark', kind: 'keepClear', from, to, label: '', ...changes });
+
+describe('levels, grades and ratios', () => {
+  test('acceptance 3: a grade of -2 % over 20 m', () =>
+    expect(levelsOf(rowsOf([0, 10], [20, -2, 'grade']))).toEqual([10_000, 9600]));
+
+  test('acceptance 4: a ratio of 0 is refused', () =>
+    expect(problemOf(rowsOf([0, 10], [20, 0, 'ratio']))).toMatchObject({ index: 1, field: 'inputValue' }));
+
+  test('acceptance 9: chainage 5 after 10 is refused', () =>
+    expect(problemOf(rowsOf([0, 10], [10, 9], [5, 9]))).toMatchObject({ index: 2, field: 'chainage' }));
+
+  test('rounding does not build up along a chain', () => {
+    const chain = Array.from({ length: 300 }, (_, index) => [index + 1, 3, 'ratio']);
+    expect(levelsOf(rowsOf([0, 0], ...chain)).at(-1)).toBe(100_000);
+  });
+
+  test('the first point is a level, and there are two at least', () => {
+    expect(errorOf(rowsOf([0, '2%'], [5, 1]))).toBe('The first point must be a level.');
+    expect(errorOf(rowsOf([0, 1], ['', '']))).toBe('A run needs at least two points.');
+    expect(errorOf(rowsOf([5, 1], ['', ''], [6, 1]))).toBeNull();
+  });
+
+  test('a slope from a wrong row gives no level, and no second error', () => {
+    const rows = rowsOf([0, 10], [5, 'x'], [10, 2, 'grade'], [15, 9]);
+    expect(levelsOf(rows)).toEqual([10_000, undefined, undefined, 9000]);
+    expect([...resolveGround(rows).refusals.keys()]).toEqual([1]);
+  });
+});
+
+describe('each limit, from both sides', () => {
+  const flat = count => rowsOf(...Array.from({ length: count }, (_, index) => [index / 2, 1]));
+  const zigzag = last => rowsOf([0, 0], [1, 1000], [2, 0], [3, 1000], [4, 0], [5, 1000], [6, last]);
+  const marks = count => ({ marks: Array.from({ length: count }, () => mark('1', '2')) });
+
+  test.each([
+    ['20,000 points', () => errorOf(flat(20_000)), () => errorOf(flat(20_001))],
+    ['20 km', () => errorOf(rowsOf([5, 1], [20_005, 1])), () => errorOf(rowsOf([5, 1], [20_005.001, 1]))],
+    ['5 km', () => errorOf(zigzag(1000)), () => errorOf(zigzag(999.999))],
+    ['1000 m', () => errorOf(rowsOf([0, 999], [100, '1%'])), () => errorOf(rowsOf([0, 999], [100, '1.001%']))],
+    ['1,000 marked lengths', () => errorOf(SLOPE, marks(1000)), () => errorOf(SLOPE, marks(1001))],
+  ])('%s', (limit, within, past) => {
+    expect(within()).toBeNull();
+    expect(past()).toContain(limit);
+  });
+
+  test.each([
+    ['thickness', ['0.15', '2'], ['0.149', '2.001']],
+    ['width', ['0.3', '2'], ['0.299', '2.001']],
+    ['minDepth', ['0.3', '5'], ['0.299', '5.001']],
+    ['wastagePct', ['0', '25%'], ['-0.001', '25.001']],
+    ['datumLevel', ['-100', '1000'], ['-100.001', '1000.001']],
+    ['maxStep', ['0.075', '0.225'], ['0', '0.1', '0.3']],
+  ])('%s', (name, within, past) => {
+    for (const text of within) expect(problemOf(SLOPE, { [name]: text })).toBeNull();
+    for (const text of past) expect(problemOf(SLOPE, { [name]: text })).toMatchObject({ place: 'parameter', name });
+  });
+});
+
+describe('parameters and marks', () => {
+  test('the maximum step follows the thickness, up to 0.450', () => {
+    const maxStep = thickness => readParameters({ ...DEFAULT_PARAMETERS, thickness }).values.maxStep;
+    expect(['0.15', '0.225', '0.299', '2'].map(maxStep)).toEqual([150, 225, 225, 450]);
+  });
+
+  test('Block courses need a step of 0.225', () =>
+    expect(errorOf(SLOPE, { layout: 'block', maxStep: '0.15' })).toContain('0.225'));
+
+  test('a depth is taken from the lowest ground of its length', () => {
+    const marks = [mark('2', '4', { kind: 'deeper', by: 'depth', value: '1.5' })];
+    expect(readJob({ ...RUN, marks }, SLOPE).job.deeper[0].level).toBe(8100);
+  });
+
+  test('a length cannot run backwards', () =>
+    expect(errorOf(SLOPE, { marks: [mark('2', '1')] })).toContain('cannot end before'));
+
+  test('on a closed run a corner keeps steps clear on both sides of the join', () => {
+    const clearances = corner => {
+      const rows = rowsOf([0, 10], [0.2, 10], [10, 10]).map((row, index) => ({ ...row, corner: index === corner }));
+      return readJob({ ...RUN, closed: true }, rows).job.keepClear.map(({ from, to }) => [from, to]);
+    };
+    expect(clearances(0)).toEqual([
+      [-600, 600],
+      [9400, 10_600],
+    ]);
+    expect(clearances(1)).toEqual([
+      [-400, 800],
+      [9600, 10_800],
+    ]);
+  });
+});
+
+describe('editing rows', () => {
+  const anyLeg = fc.tuple(
+    fc.integer({ min: 2, max: 9000 }),
+    fc.constantFrom('level', 'grade', 'ratio'),
+    fc.integer({ min: 1000, max: 60_000 }),
+    fc.constantFrom(1, -1),
+  );
+  const anyRows = fc.array(anyLeg, { minLength: 2, maxLength: 8 }).map(legs => {
+    let chainage = 0;
+    return rowsOf(
+      [0, 10],
+      ...legs.map(([length, mode, size, sign]) => [
+        (chainage += length) / 1000,
+        (mode === 'level' ? size : sign * size) / 1000,
+        mode,
+      ]),
+    );
+  });
+  const forAnyRow = check =>
+    fc.assert(
+      fc.property(anyRows, fc.nat(), (rows, pick) => check(rows, pick % (rows.length - 1))),
+      { seed: 2, numRuns: 300 },
+    );
+
+  test('deleting any row leaves the other levels where they were', () =>
+    forAnyRow((rows, index) => {
+      expect(levelsOf(deleteRow(rows, index))).toEqual(levelsOf(rows).filter((_, other) => other !== index));
+    }));
+
+  test('an inserted point is on the ground line, and moves no other', () =>
+    forAnyRow((rows, index) => {
+      const { points } = resolveGround(insertRowAfter(rows, index));
+      const [before, added, after] = points.slice(index);
+      const line =
+        before.level +
+        ((after.level - before.level) * (added.chainage - before.chainage)) / (after.chainage - before.chainage);
+      expect(Math.abs(added.level - line)).toBeLessThanOrEqual(0.5);
+      expect(points.filter(point => point !== added)).toEqual(resolveGround(rows).points);
+    }));
+
+  test('orders stay in sequence however often one gap is split', () => {
+    let rows = SLOPE;
+    for (let count = 0; count < 50; count++) rows = insertRowAfter(rows, 0);
+    expect(
+      rows.every((row, index) => index === 0 || (Number.isInteger(row.order) && row.order > rows[index - 1].order)),
+    ).toBe(true);
+  });
+
+  test('a change of mode converts the value, and flat ground has no ratio', () => {
+    const converted = (rows, mode) => changeMode(rows, 1, mode)[1].inputValue;
+    expect([converted(SLOPE, 'grade'), converted(SLOPE, 'ratio')]).toEqual(['-10', '-10']);
+    const third = rowsOf([0, 10], [1, 3, 'ratio']);
+    expect([converted(third, 'grade'), converted(third, 'level')]).toEqual(['33.333', '10.333']);
+    expect(converted(rowsOf([0, 10], [5, 10]), 'ratio')).toBe('');
+  });
+});

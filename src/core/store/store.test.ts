@@ -1,0 +1,121 @@
+import { flushSaves } from './actions/account';
+import { chooseDatumMode, chooseLayout, nudge, removeStep } from './actions/layout';
+import { importPoints, leaveCell, typeInCell } from './actions/points';
+import { createProject, deleteProject } from './actions/projects';
+import { saveReport } from './actions/reports';
+import { addRun, deleteRun, duplicateRun, openRun } from './actions/runs';
+import { redo, undo } from './draft';
+import { selectJob, selectResult, selectRows, selectRun } from './selectors';
+import { levelRows, startApp } from './testing/app';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+const SLOPE = levelRows([0, 10], [10, 9]);
+const wavy = count =>
+  levelRows(...Array.from({ length: count }, (_, index) => [index, (50 + Math.sin(index / 9)).toFixed(3)]));
+const valueCell = (state, index) => ({ rowId: selectRows(state)[index].id, field: 'inputValue' });
+
+test('each visit to a field is one entry in the history', async () => {
+  const { dispatch, getState } = await startApp();
+  const cell = valueCell(getState(), 0);
+  const text = () => selectRows(getState())[0].inputValue;
+  for (const visit of [['1', '10', '10,5'], ['9']]) {
+    for (const typed of visit) dispatch(typeInCell(cell, typed));
+    dispatch(leaveCell(cell));
+  }
+  const texts = [undo(), undo(), redo()].map(action => dispatch(action) && text());
+  expect(texts).toEqual(['10.500', '', '10.500']);
+});
+
+test('a keystroke in a long run writes one point, its run and its project', async () => {
+  const { dispatch, getState, database } = await startApp();
+  dispatch(importPoints(wavy(500), 'replace'));
+  await dispatch(flushSaves());
+  const before = database.rowsWritten();
+  dispatch(typeInCell(valueCell(getState(), 250), '5'));
+  await dispatch(flushSaves());
+  expect(database.rowsWritten() - before).toBe(3);
+});
+
+test('a nudge and a removal never solve again, and another layout clears the removals', async () => {
+  const { dispatch, getState } = await startApp();
+  dispatch(importPoints(SLOPE, 'replace'));
+  await jest.runAllTimersAsync();
+  const { solved } = getState();
+  for (let course = 0; course < 21; course++) dispatch(nudge(-1));
+  dispatch(removeStep('0.750'));
+  expect(selectResult(getState()).steps).toHaveLength(12);
+  dispatch(chooseLayout('block'));
+  expect(selectResult(getState()).edits).toEqual({ nudgeOffset: -20, removedStepIds: [] });
+  expect(getState().solved).toBe(solved);
+});
+
+test('a long calculation is dropped when the input changes', async () => {
+  const { dispatch, getState, subscribe } = await startApp();
+  const seen = new Set();
+  subscribe(() => seen.add(getState().solved.results.follow?.job));
+  dispatch(importPoints(wavy(500), 'replace'));
+  expect(selectResult(getState())).toBeNull();
+  dispatch(typeInCell(valueCell(getState(), 3), '49'));
+  await jest.runAllTimersAsync();
+  expect([...seen]).toEqual([undefined, selectJob(getState())]);
+});
+
+test('every way past the free limits offers the upgrade and changes nothing', async () => {
+  const { dispatch, getState, projectId } = await startApp();
+  const { library, draft } = getState();
+  const offers = [];
+  for (const action of [
+    createProject({ name: 'Two' }),
+    addRun(projectId),
+    duplicateRun(selectRun(getState())),
+    chooseDatumMode('ffl'),
+  ]) {
+    await dispatch(action);
+    offers.push(getState().session.upgradeFor);
+  }
+  expect(offers).toEqual(['project', 'run', 'run', 'ffl']);
+  expect(getState()).toMatchObject({ library, draft });
+});
+
+test('an edit that could not be saved is still there when its run is opened again', async () => {
+  const { dispatch, getState, database, projectId, services } = await startApp({ premium: true });
+  database.failWrites(true);
+  dispatch(importPoints(SLOPE, 'replace'));
+  const rows = selectRows(getState());
+  dispatch(addRun(projectId));
+  await dispatch(flushSaves());
+  expect(getState().session.saveFailed).toBe(true);
+  await dispatch(openRun(getState().library.runs[projectId][0]));
+  expect(selectRows(getState())).toEqual(rows);
+  database.failWrites(false);
+  await dispatch(flushSaves());
+  expect(getState().session.saveFailed).toBe(false);
+  expect(await services.points.list(rows[0].runId)).toEqual(rows);
+});
+
+test('deleting removes the report files that belong to it, and no others', async () => {
+  const { dispatch, getState, files, projectId } = await startApp({ premium: true });
+  const saveOne = async (project, html) => {
+    dispatch(addRun(project));
+    await dispatch(saveReport(html));
+  };
+  await saveOne(dispatch(createProject({ name: 'Other', reference: '', notes: '' })), 'other');
+  await saveOne(projectId, 'first');
+  await saveOne(projectId, 'second');
+  dispatch(deleteRun(selectRun(getState())));
+  await dispatch(flushSaves());
+  expect([...files.values()]).toEqual(['other', 'first']);
+  await dispatch(deleteProject(projectId));
+  await dispatch(flushSaves());
+  expect([...files.values()]).toEqual(['other']);
+});
+
+test('a failed render saves no record', async () => {
+  const { dispatch, getState, services, projectId } = await startApp({ premium: true });
+  services.reportFiles.save = () => Promise.reject(new Error('No room'));
+  await expect(dispatch(saveReport('html'))).rejects.toThrow('No room');
+  await dispatch(flushSaves());
+  expect([getState().library.reports[projectId], await services.reports.listForProject(projectId)]).toEqual([[], []]);
+});
