@@ -1,3 +1,4 @@
+import { LAYOUT_KINDS } from '../../../config/rules';
 import type { Job } from '../../model/job';
 import type { LayoutKind } from '../../model/records';
 import { finish } from '../../model/task';
