@@ -13,6 +13,10 @@ const useStyles = themed(palette => ({
   still: { paddingVertical: SPACE.m },
 }));
 
+/** A line never breaks between a figure and its "Ch" or its unit. */
+const keepFiguresWhole = (text: string) =>
+  text.replace(/\bCh (?=\d)|\d (?=mm?\b)/g, match => match.replace(' ', '\u00a0'));
+
 interface Props {
   severity: 'danger' | 'caution';
   text: string;
@@ -28,7 +32,7 @@ export function Banner({ severity, text, lines, onPress, children }: Props) {
     <>
       <Icon name="warning" tone={severity} />
       <Text type="label" tone={severity} numberOfLines={lines} style={box.fill}>
-        {text}
+        {keepFiguresWhole(text)}
       </Text>
     </>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE } from '../../config/theme';
+import { SPACE, TYPE } from '../../config/theme';
 import { Note, Text } from './Text';
 
 export interface Fact {
@@ -12,15 +12,26 @@ export interface Fact {
   double?: boolean;
 }
 
+const FIGURE_WIDTH = 0.58 * TYPE.strong.fontSize;
+
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, rowGap: SPACE.xs },
   fact: { justifyContent: 'flex-end' },
 });
 
-const Cell = memo(function Cell({ name, value, flag, double, width }: Fact & { width: number }) {
+const Cell = memo(function Cell({
+  name,
+  value,
+  flag,
+  double,
+  width,
+  fontScale,
+}: Fact & { width: number; fontScale: number }) {
   const share = double ? 2 : 1;
+  // A figure moves to the next line whole, and is never broken.
+  const room = Math.max(share * width, value.length * FIGURE_WIDTH) * fontScale;
   return (
-    <View style={[styles.fact, { flexGrow: share, flexBasis: share * width }]}>
+    <View style={[styles.fact, { flexGrow: share, flexBasis: room }]}>
       <Note align="right">{name}</Note>
       <Text type="strong" align="right" tone={flag ? 'danger' : 'ink'}>
         {value}
@@ -40,7 +51,7 @@ export function Facts({ facts, width = 76 }: { facts: readonly Fact[]; width?: n
   return (
     <View style={styles.facts}>
       {facts.map((fact, index) => (
-        <Cell key={index} {...fact} width={width * fontScale} />
+        <Cell key={index} {...fact} width={width} fontScale={fontScale} />
       ))}
     </View>
   );

@@ -36,7 +36,6 @@ export const box = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
   entry: { padding: SPACE.m, gap: 2 },
   wide: { minWidth: 84 },
-  clipped: { overflow: 'hidden' },
   shrink: { flexShrink: 1 },
   grow: { flexGrow: 1 },
 });

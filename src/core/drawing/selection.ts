@@ -7,10 +7,10 @@ import type { Result } from '../foundation/types';
 import { extentOf } from '../ground/line';
 import type { Point } from '../model/job';
 import type { Mm } from '../model/units';
-import { markerTip } from './annotations';
 import { chainageAt, xOf, yOf, type Camera, type Size } from './camera';
 import { dot, line, pointer } from './paths';
 import { Sheet, type Layer } from './shapes';
+import { markerTip } from './stepMarkers';
 
 /** A step is held by its chainage, so that it survives a nudge. */
 export interface Selection {

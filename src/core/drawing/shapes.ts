@@ -17,7 +17,7 @@ export const PENS = {
   axis: { stroke: 'border', width: 1 },
   earth: { fill: 'earth' },
   trench: { fill: 'trench' },
-  courses: { stroke: 'border', width: 0.4 },
+  courses: { stroke: 'rule', width: 1 },
   concrete: { fill: 'concrete', stroke: 'ink', width: 1.2 },
   minDepth: { stroke: 'groundLine', width: 0.8, dash: '2 3' },
   ground: { stroke: 'groundLine', width: 2 },

@@ -10,6 +10,8 @@ export const extentOf = (points: readonly Point[]): Span => ({
   to: points[points.length - 1].chainage,
 });
 
+export const isWithin = ({ from, to }: Span, chainage: Mm): boolean => chainage >= from && chainage <= to;
+
 /** The part of a span that lies on the run, or null if none does. */
 export function clipTo(run: Span, { from, to }: Span): Span | null {
   return to < run.from || from > run.to ? null : { from: Math.max(from, run.from), to: Math.min(to, run.to) };

@@ -1,5 +1,5 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { SPACE } from '../../../config/theme';
 import type { RowField } from '../../../core/ground/resolve';
@@ -29,8 +29,13 @@ const styles = StyleSheet.create({
 
 const LEVEL_ONLY = INPUT_MODES.map(option => ({ ...option, disabled: option.value !== 'level' }));
 
-/** Not shown beside text that carries its own, such as "1 in 40". */
-const AFFIXES = { level: { unit: 'm' }, grade: { unit: '%' }, ratio: { before: '1 in' } };
+const AFFIXES = { chainage: { before: 'Ch' }, level: { unit: 'm' }, grade: { unit: '%' }, ratio: { before: '1 in' } };
+/** In characters at the usual text size. A longer value needs the whole of its field. */
+const ROOM_FOR_AFFIX = 7.9;
+
+/** None beside text that carries its own, such as "1 in 40". */
+const affixFor = (kind: keyof typeof AFFIXES, text: string, fontScale: number) =>
+  /[%a-z:]/i.test(text) || text.length * fontScale > ROOM_FOR_AFFIX ? null : AFFIXES[kind];
 
 function selectRow(state: State, id: string) {
   const ground = selectGround(state);
@@ -134,6 +139,7 @@ interface Props {
 
 export const PointRow = memo(function PointRow({ id, onMenu }: Props) {
   const rules = useRules();
+  const { fontScale } = useWindowDimensions();
   const select = useCallback((state: State) => selectRow(state, id), [id]);
   const { row, index, level, inHand, summons, ...refusals } = useAppSelector(select, shallowEqual);
   const chainage = useCell(id, 'chainage', row?.chainage ?? '', refusals.chainage, summons, inHand);
@@ -147,7 +153,7 @@ export const PointRow = memo(function PointRow({ id, onMenu }: Props) {
     <View testID={`point-${index + 1}`} style={[styles.row, rules.below, inHand && rules.panel]}>
       <View style={box.row}>
         <View style={styles.left}>
-          <Input label={`${name} chainage`} before="Ch" {...chainage} />
+          <Input label={`${name} chainage`} {...affixFor('chainage', row.chainage, fontScale)} {...chainage} />
         </View>
         <ModeToggle id={id} name={name} mode={row.inputMode} first={index === 0} />
       </View>
@@ -168,7 +174,7 @@ export const PointRow = memo(function PointRow({ id, onMenu }: Props) {
           <SignControl id={id} name={name} mode={row.inputMode} falls={isNegative(row.inputValue)} />
           <Input
             label={`${name} ${row.inputMode}`}
-            {...(/[%a-z:]/i.test(row.inputValue) ? null : AFFIXES[row.inputMode])}
+            {...affixFor(row.inputMode, row.inputValue, fontScale)}
             {...value}
             style={box.fill}
           />

@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
   tool: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
   offset: { flex: 1.4, alignItems: 'center' },
   effect: { paddingLeft: SPACE.m },
+  reset: { maxWidth: '40%' },
   words: { flex: 1, paddingVertical: SPACE.xs },
 });
 
@@ -72,7 +73,9 @@ function useEffectOfEdit(result: Result | null): string | null {
 
 const ResetButton = memo(function ResetButton() {
   const dispatch = useAppDispatch();
-  return <Button label="Reset to optimal" kind="plain" onPress={() => dispatch(resetToOptimal())} />;
+  return (
+    <Button label="Reset to optimal" kind="plain" onPress={() => dispatch(resetToOptimal())} style={styles.reset} />
+  );
 });
 
 function EffectLine() {

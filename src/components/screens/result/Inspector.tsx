@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import { spotAt } from '../../../core/foundation/settingOut';
 import { stepRow } from '../../../core/foundation/tables';
@@ -82,10 +82,10 @@ function SpotInspector({ slim, onMark }: Props) {
           <ClearButton />
         </View>
       )}
-      <View style={styles.facts}>
+      <ScrollView style={box.shrink} contentContainerStyle={styles.facts}>
         <Facts width={62} facts={slim ? [{ name: 'Chainage', value: formatMetres(spot.chainage) }, ...facts] : facts} />
         {staff.length > 0 && <Facts facts={staff} />}
-      </View>
+      </ScrollView>
       {marking && (
         <Menu
           title={`Mark ${atChainage(spot.chainage)}`}
@@ -106,7 +106,7 @@ export function Inspector(props: Props) {
   const kind = useFromResult((_, state) => selectSelection(state) && (selectSelectedStep(state) < 0 ? 'spot' : 'step'));
   if (!kind) return null;
   return (
-    <View testID="inspector" style={[rules.selected, !props.slim && rules.above]}>
+    <View testID="inspector" style={[box.shrink, rules.selected, !props.slim && rules.above]}>
       {kind === 'spot' ? <SpotInspector {...props} /> : <StepInspector />}
     </View>
   );

@@ -1,10 +1,10 @@
 import { memo, type ComponentType } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH } from '../../../config/theme';
 import { selectResult } from '../../../core/store/selectors';
 import { tabChosen, type TabName } from '../../../core/store/view';
 import { Busy } from '../../ui/Message';
 import { Tabs } from '../../ui/Tabs';
-import { box } from '../../ui/theme';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
 import { useSolvingStatus } from '../shared/useSolvingStatus';
 import { ChecksPanel, WarningsPanel } from './ChecksPanel';
@@ -23,6 +23,8 @@ const PANELS: { value: TabName; label: string; Panel: ComponentType<PanelProps> 
   { value: 'warnings', label: 'Warnings', Panel: WarningsPanel },
 ];
 
+const styles = StyleSheet.create({ panels: { flexGrow: 1, flexShrink: 20, flexBasis: 2 * TOUCH, overflow: 'hidden' } });
+
 export function Solving() {
   return <Busy text={useSolvingStatus() ?? ''} />;
 }
@@ -35,7 +37,7 @@ export const Panels = memo(function Panels(props: PanelProps) {
   // The list of warnings is reached from their banner.
   const tabs = PANELS.filter(({ value }) => value !== 'warnings' || value === tab);
   return (
-    <View style={[box.fill, box.clipped]}>
+    <View style={styles.panels}>
       <Tabs tabs={tabs} value={tab} onChange={chosen => dispatch(tabChosen(chosen))} />
       {solved ? <Panel {...props} /> : <Solving />}
     </View>

@@ -27,7 +27,10 @@ const SHORT_SCREEN = 700;
 /** A screen on its side and lower than this shows the chart alone. */
 const LOW_SCREEN = 600;
 
-const styles = StyleSheet.create({ chart: { marginTop: SPACE.xs, marginRight: SPACE.s } });
+// The chart gives up height only when a warning and a read-out leave a small screen no room.
+const styles = StyleSheet.create({
+  chart: { marginTop: SPACE.xs, marginRight: SPACE.s, flexShrink: 1, minHeight: 120 },
+});
 
 function ResultHeader() {
   const dispatch = useAppDispatch();

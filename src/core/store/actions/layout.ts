@@ -3,6 +3,7 @@ import { LIMITS } from '../../../config/limits';
 import { hasEdits } from '../../foundation/calculate';
 import { chainageOfStep } from '../../foundation/edits';
 import type { Warning } from '../../foundation/types';
+import { isWithin } from '../../ground/line';
 import { TOO_MANY_MARKS } from '../../ground/marks';
 import { newId } from '../../model/identity';
 import type { DatumMode, LayoutKind, Mark, Run } from '../../model/records';
@@ -71,7 +72,7 @@ export const applyRemedy =
     const mark: Mark = { id: newId(), kind: 'deeper', by: 'level', from, to, value, label: remedy.label ?? '' };
     dispatch(
       saveMark(mark, {
-        removedStepIds: removedStepIds.filter(id => chainageOfStep(id) < remedy.from || chainageOfStep(id) > remedy.to),
+        removedStepIds: removedStepIds.filter(id => !isWithin(remedy, chainageOfStep(id))),
         // A nudge up would lift the concrete back over the floor.
         nudgeOffset: cause === 'aboveFfl' ? Math.min(nudgeOffset, 0) : nudgeOffset,
       }),
