@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ComponentProps, type RefObject } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -9,6 +9,7 @@ import { cellSummoned } from '../../../core/store/hand';
 import { indexOfRow, selectRowIds, selectRun } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/Choice';
+import { List, type ListRef } from '../../ui/List';
 import { Heading, Note } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useRoutes } from '../routes';
@@ -52,7 +53,7 @@ function TableFoot() {
 }
 
 /** Brings a summoned row into view, without making the list redraw for each move of the hand. */
-function useScrollToSummons(list: RefObject<FlashListRef<string> | null>): void {
+function useScrollToSummons(list: RefObject<ListRef<string> | null>): void {
   const store = useAppStore();
   useEffect(() => {
     let last = store.getState().hand.cell;
@@ -76,11 +77,10 @@ function useScrollToSummons(list: RefObject<FlashListRef<string> | null>): void 
 }
 
 const keyOf = (id: string) => id;
-const STILL = { disabled: true };
 
 export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): void }) {
   const ids = useAppSelector(selectRowIds);
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<ListRef<string>>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
   useScrollToSummons(list);
   useEffect(() => {
@@ -94,14 +94,12 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
   );
   return (
     <>
-      <FlashList
+      <List
         ref={list}
         data={ids}
         keyExtractor={keyOf}
         renderItem={renderRow}
         renderScrollComponent={ScrollClearOfKeyboard}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STILL}
         ListHeaderComponent={
           <>
             <ParametersFold fold={fold} onFold={onFold} />

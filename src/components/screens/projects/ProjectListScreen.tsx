@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { Project } from '../../../core/model/records';
 import { deleteProject, permitNewProject } from '../../../core/store/actions/projects';
 import { openExample } from '../../../core/store/actions/runs';
 import { Button, IconButton } from '../../ui/Button';
+import { List } from '../../ui/List';
 import { Message } from '../../ui/Message';
 import { Confirm, Menu } from '../../ui/Sheet';
 import { box } from '../../ui/theme';
@@ -47,10 +47,9 @@ export function ProjectListScreen({ navigation }: ScreenProps<'Projects'>) {
           <Button label="See a worked example" onPress={showExample} />
         </Message>
       ) : (
-        <FlashList
+        <List
           data={projects}
           keyExtractor={project => project.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <ProjectRow key={item.id} project={item} onMenu={setMenuFor} onDelete={setDoomed} />
           )}

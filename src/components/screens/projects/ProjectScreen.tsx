@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import type { Run } from '../../../core/model/records';
 import { loadProject } from '../../../core/store/actions/projects';
@@ -7,6 +6,7 @@ import { addRun, openRun } from '../../../core/store/actions/runs';
 import { summariseRuns } from '../../../core/store/actions/summaries';
 import { selectProject } from '../../../core/store/selectors';
 import { Button, IconButton } from '../../ui/Button';
+import { List } from '../../ui/List';
 import { Busy, Message } from '../../ui/Message';
 import { Note } from '../../ui/Text';
 import { box } from '../../ui/theme';
@@ -58,7 +58,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
     >
       {!runs && !failure && <Busy text="Opening" />}
       {runs && (
-        <FlashList
+        <List
           data={runs}
           keyExtractor={run => run.id}
           renderItem={({ item }) => <RunRow run={item} onOpen={open} onMenu={setMenuFor} />}

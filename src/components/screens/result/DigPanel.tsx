@@ -51,6 +51,7 @@ function Head() {
           <>
             <Text type="strong">Collimation {inMetres(collimation)}</Text>
             <Note>Entered {formatRecent(setup.enteredAt)}. Set up again if the laser has moved.</Note>
+<Note>Over an overlap, concrete takes the upper length’s reading.</Note>
           </>
         ) : (
           <Note>Set up the level or laser to get staff readings.</Note>

@@ -1,18 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { range } from 'd3-array';
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import { Touch } from '../../ui/Button';
+import { List, type ListRef } from '../../ui/List';
 import { Note, Text, type Tone } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import type { PanelProps, RowProps } from './panel';
@@ -25,7 +17,6 @@ const styles = StyleSheet.create({
 
 /** Rows off screen are redrawn with every edit too, so few are kept ready. */
 const DRAW_DISTANCE = 60;
-const STILL = { disabled: true };
 
 interface Props extends PanelProps {
   count: number | undefined;
@@ -35,8 +26,9 @@ interface Props extends PanelProps {
   shown?: number;
 }
 
-const List = memo(function List({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
-  const list = useRef<FlashListRef<number>>(null);
+/** Each row reads its own figures, so the list is redrawn only when its length changes. */
+export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
+  const list = useRef<ListRef<number>>(null);
   const indices = useMemo(() => range(count), [count]);
   const renderRow = useCallback<ListRenderItem<number>>(
     ({ item }) => <Row index={item} onGoTo={onGoTo} onMark={onMark} />,
@@ -47,19 +39,9 @@ const List = memo(function List({ count = 0, Row, Head, shown = -1, onGoTo, onMa
     if (shown >= 0) void list.current?.scrollToIndex({ index: shown });
   }, [shown]);
   return (
-    <FlashList
-      ref={list}
-      data={indices}
-      renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={STILL}
-      ListHeaderComponent={head}
-    />
+    <List ref={list} data={indices} renderItem={renderRow} drawDistance={DRAW_DISTANCE} ListHeaderComponent={head} />
   );
 });
-
-/** A virtualised table. Each row reads its own figures at once, so a change in the list's length can wait a frame. */
-export const Table = (props: Props) => <List {...props} count={useDeferredValue(props.count)} />;
 
 interface TitleProps {
   /** Small words before the title. */
