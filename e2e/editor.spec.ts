@@ -64,6 +64,38 @@ test('inserting, converting and deleting keep the ground, and can be undone', as
   await expect(app.field('Point 2 level')).toHaveValue('9.500');
 });
 
+test('an inserted point stays on the ground line while its chainage is typed', async ({ app }) => {
+  await app.type('10', '10', '9');
+  await app.actOnPoint('1', 'Insert a point after');
+  await app.field('Point 2 chainage').fill('2');
+  await expect(app.field('Point 2 level')).toHaveValue('9.800');
+  await app.tap('Next');
+  await app.field('Point 2 chainage').fill('3');
+  await expect(app.field('Point 2 level')).toHaveValue('9.800');
+});
+
+test('retyping a fall replaces its digits and keeps its sign', async ({ app, page }) => {
+  await app.type('10', '10', '-2%', '');
+  await app.field('Point 2 chainage').click();
+  await app.tap('Next');
+  await page.keyboard.type('35');
+  await expect(app.field('Point 2 grade')).toHaveValue('-35');
+});
+
+test('a run of one point asks for another', async ({ app }) => {
+  await app.type('10');
+  await app.actOnPoint('2', 'Delete point');
+  await app.tap(/^Add a point/);
+  await expect(app.field('Point 2 chainage')).toBeFocused();
+});
+
+test('a double tap on Calculate does not nudge the trench', async ({ app, page }) => {
+  await app.importSurvey('0,10\n10,9');
+  const { x, y, width } = await app.button('Calculate').boundingBox();
+  await page.mouse.click(x + width / 2, y + 20, { clickCount: 2, delay: 40 });
+  await expect(app.part('nudge')).toHaveText('0nudge');
+});
+
 test('a change of mode says how far rounding moved the level', async ({ app }) => {
   await app.type('10', '900', '20');
   await app.chooseMode(2, 'Grade %');

@@ -82,6 +82,7 @@ test('groundworker: staff readings, removals and a re-step', async ({ app, page 
   await expect(app.text('Collimation 30.947 m')).toBeVisible();
   await expect(app.text(/^Entered today/)).toBeVisible();
   await expect(app.part('dig-1')).toContainText(/Bottom29\.515.*Staff on bottom1\.432Staff on concrete1\.207/);
+  await expect(app.part('dig-2')).toContainText('concrete to 1.0501.207Staff on concrete to 1.5001.282');
   await app.tap('Set up staff readings');
   await app.choose('Laser height');
   await app.field('Level of the laser beam').fill('29.6');

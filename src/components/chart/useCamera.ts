@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { isFitted, showBand, spanInView, type Camera, type Size, type Stage } from '../../core/drawing/camera';
+import { isFitted, panBy, showBand, spanInView, type Camera, type Size, type Stage } from '../../core/drawing/camera';
 import { bandOver, holds, MARGINS, stageOf, type Profile } from '../../core/drawing/profile';
 
 interface View {
@@ -16,22 +16,24 @@ interface View {
 export function useCamera(profile: Profile, plot: Size): View {
   const fitAfresh = () => ({ plot, solved: profile.result !== null, stage: stageOf(profile, plot, MARGINS) });
   const [setting, setSetting] = useState(fitAfresh);
-  const [moved, setMoved] = useState<Camera | null>(null);
+  // Every move is a new object, even one that ends where it began. Its camera is null in the fitted view.
+  const [move, setMove] = useState<{ camera: Camera | null }>({ camera: null });
   const { stage } = setting;
 
   const isHeld = useMemo(() => holds(stage, profile), [stage, profile]);
   if (setting.plot !== plot || (profile.result && !(setting.solved && isHeld))) setSetting(fitAfresh());
 
   const camera = useMemo(() => {
-    if (!moved || isFitted(moved, stage)) return stage.fitted;
+    if (!move.camera || isFitted(move.camera, stage)) return stage.fitted;
+    const moved = panBy(move.camera, stage, 0, 0);
     return profile.result ? showBand(moved, stage, bandOver(profile, spanInView(moved, stage)), MARGINS) : moved;
-  }, [moved, stage, profile]);
+  }, [move, stage, profile]);
 
   const live = useSharedValue(camera);
-  useLayoutEffect(() => live.set(camera), [live, camera, moved]);
+  useLayoutEffect(() => live.set(camera), [live, camera, move]);
 
   const moveTo = (next: Camera | null) => {
-    setMoved(next);
+    setMove({ camera: next && !isFitted(next, stage) ? next : null });
     if (!next) setSetting(fitAfresh());
   };
   return { stage, camera, live, moveTo };

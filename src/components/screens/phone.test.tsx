@@ -15,6 +15,8 @@ jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
 async function press(name) {
   const button = await screen.findByRole('button', { name });
+  // A new screen's footer ignores the second half of a double tap.
+  await act(() => new Promise(resume => setTimeout(resume, 450)));
   await act(async () => fireEvent.press(button));
 }
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);

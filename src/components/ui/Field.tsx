@@ -80,6 +80,9 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'value' | 'on
 
 export function Input({ label, state, numeric, before, unit, onEnter, onLeave, style, ...props }: InputProps) {
   const styles = useStyles();
+  // Retyping a number replaces its digits and keeps its minus. The selection is set once, then left to the user.
+  const [digits, setDigits] = useState<TextInputProps['selection']>();
+  useEffect(() => setDigits(undefined), [digits]);
   return (
     <View style={[styles.frame, state.focused && styles.focused, state.error !== undefined && styles.wrong, style]}>
       {before && <Note aria-hidden>{before}</Note>}
@@ -91,11 +94,12 @@ export function Input({ label, state, numeric, before, unit, onEnter, onLeave, s
         autoComplete="off"
         disableFullscreenUI
         placeholderTextColor={usePalette().softInk}
-        // A negative number is not selected, or retyping it would silently lose the sign.
+        selection={digits}
         selectTextOnFocus={numeric && !state.focused && /^\d/.test(props.value)}
         {...props}
         onFocus={() => {
           state.enter();
+          if (numeric && /^-./.test(props.value)) setDigits({ start: 1, end: props.value.length });
           onEnter?.();
         }}
         onBlur={() => {

@@ -1,5 +1,5 @@
 // The shape of the concrete that a trench bottom calls for.
-import type { Span } from '../model/job';
+import type { Job, Span } from '../model/job';
 import type { Mm } from '../model/units';
 import { stepId } from './edits';
 import { overlapFor } from './overlap';
@@ -58,17 +58,20 @@ function topsOf(segments: readonly Segment[], steps: readonly Step[]): ConcreteT
 }
 
 /** A step has a shutter only if the top of the concrete really changes level where its overlap ends. */
-function placeShutters(steps: readonly Step[], tops: readonly ConcreteTop[]): void {
+function placeShutters(steps: readonly Step[], tops: readonly ConcreteTop[], closed: boolean): void {
+  const [first, last] = [tops[0], tops[tops.length - 1]];
+  const stepsAtJoin = closed && first.level !== last.level;
   let near = 0;
   for (const step of steps) {
     const overlapEnd = step.chainage + (step.direction === 'down' ? step.overlap : -step.overlap);
     while (near > 0 && tops[near].from > overlapEnd) near--;
     while (near < tops.length - 1 && tops[near].from < overlapEnd) near++;
-    if (near > 0 && tops[near].from === overlapEnd) step.shutter = overlapEnd;
+    const isAtEnd = overlapEnd === first.from || overlapEnd === last.to;
+    if (isAtEnd ? stepsAtJoin : tops[near].from === overlapEnd) step.shutter = overlapEnd;
   }
 }
 
-export function shapeConcrete(layout: Layout, thickness: Mm) {
+export function shapeConcrete(layout: Layout, { thickness, closed }: Job) {
   const segments = layout.map(({ startCh, endCh, bottomLevel }) => ({
     startCh,
     endCh,
@@ -77,6 +80,6 @@ export function shapeConcrete(layout: Layout, thickness: Mm) {
   }));
   const steps = segments.slice(1).map((after, index) => stepBetween(segments[index], after, thickness));
   const tops = topsOf(segments, steps);
-  placeShutters(steps, tops);
+  placeShutters(steps, tops, closed);
   return { segments, steps, tops };
 }

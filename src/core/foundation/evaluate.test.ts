@@ -3,7 +3,7 @@ import { finish } from '../model/task';
 import { calculate } from './calculate';
 import { NO_EDITS, stepId } from './edits';
 import { evaluate } from './evaluate';
-import { collimationOf, coursingTo, spotAt, staffReading } from './settingOut';
+import { collimationOf, coursingTo, spotAt, staffReading, topsAlong } from './settingOut';
 import { anyJob, jobOn } from './testing/jobs';
 
 const SLOPE = jobOn([
@@ -77,6 +77,7 @@ describe('edits', () => {
   test('a removal that matches no step is reported', () => {
     const result = resultOf(SLOPE, { removedStepIds: ['0.751'] });
     expect(result.steps).toHaveLength(13);
+    expect(result.edits.removedStepIds).toEqual([]);
     expect(warnings(result)).toEqual([expect.stringContaining('Ch 0.751 matches no step')]);
   });
 
@@ -131,6 +132,18 @@ describe('the concrete', () => {
         [9700, 8925],
       ]).steps.map(step => step.shutter),
     ).toEqual([null, null]);
+  });
+
+  test('on a closed run the join has a shutter if the tops differ there', () => {
+    const { steps } = judged(
+      [
+        [0, 8925],
+        [300, 9000],
+        [5000, 8925],
+      ],
+      { closed: true },
+    );
+    expect(steps.map(step => step.shutter)).toEqual([0, 5300]);
   });
 
   test('as drawn is the area of the chart’s concrete', () =>
@@ -251,6 +264,14 @@ describe('setting out', () => {
       null,
       null,
       'past 5 m staff',
+    ]);
+  });
+
+  test('a length of trench holds the upper concrete as far as its shutter', () => {
+    const result = resultOf(SLOPE);
+    expect(topsAlong(result, result.segments[1])).toEqual([
+      { from: 750, to: 1050, level: 9150 },
+      { from: 1050, to: 1500, level: 9075 },
     ]);
   });
 

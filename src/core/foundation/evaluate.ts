@@ -1,3 +1,4 @@
+import { difference } from 'd3-array';
 import type { Job } from '../model/job';
 import type { LayoutKind } from '../model/records';
 import { checkAboveFfl, checkAboveGround, checkGauge } from './checks/concreteTop';
@@ -38,7 +39,9 @@ const warnOfStaleRemoval = (id: string): Warning => ({
 export function evaluate(job: Job, layoutKind: LayoutKind, layout: Layout, edits: Edits): Result {
   const edited = applyEdits(layout, edits);
   const soundings = takeSoundings(job.points, edited);
-  const shaped = { job, layoutKind, edits, ...shapeConcrete(edited, job.thickness) };
+  const stale = staleRemovals(layout, edits);
+  const applied = { nudgeOffset: edits.nudgeOffset, removedStepIds: [...difference(edits.removedStepIds, stale)] };
+  const shaped = { job, layoutKind, edits: applied, ...shapeConcrete(edited, job) };
   const verdicts = runChecks({ ...shaped, soundings });
   return {
     ...shaped,
@@ -47,7 +50,7 @@ export function evaluate(job: Job, layoutKind: LayoutKind, layout: Layout, edits
     warnings: ([] as Warning[]).concat(
       ...verdicts.map(verdict => verdict.warnings),
       warnOfMarksOutside(job),
-      staleRemovals(layout, edits).map(warnOfStaleRemoval),
+      stale.map(warnOfStaleRemoval),
     ),
   };
 }

@@ -9,7 +9,7 @@ import { readForm } from '../model/reading';
 import type { StaffSetup } from '../model/records';
 import type { Mm } from '../model/units';
 import { topsOver, treadsOver } from './lookup';
-import type { Result, Step, Tread } from './types';
+import type { ConcreteTop, Result, Step, Tread } from './types';
 
 /** Erring this way lengthens the deeper side, so cover is kept. */
 export const safeSide = ({ direction }: Step): string => (direction === 'down' ? 'at or before' : 'at or after');
@@ -18,6 +18,13 @@ export const endDepths = ({ points }: Job, { startCh, endCh, bottomLevel }: Trea
   groundAt(points, startCh) - bottomLevel,
   groundAt(points, endCh) - bottomLevel,
 ];
+
+/** The levels of concrete along one length of trench. Over an overlap it stands at the upper length's level. */
+export const topsAlong = ({ tops }: Result, { startCh, endCh }: Tread): ConcreteTop[] =>
+  topsOver(tops, { from: startCh + 1, to: endCh - 1 }).map(top => ({
+    ...top,
+    ...clipTo({ from: startCh, to: endCh }, top),
+  }));
 
 export interface Spot {
   chainage: Mm;

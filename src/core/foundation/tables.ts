@@ -46,7 +46,6 @@ export function digRow({ job, segments }: Result, index: number) {
     from: formatMetres(segment.startCh),
     to: formatMetres(segment.endCh),
     bottom: formatMetres(segment.bottomLevel),
-    top: formatMetres(segment.topLevel),
     startDepth: formatMetres(startDepth),
     endDepth: formatMetres(endDepth),
     corners: cornersIn(job, { from: segment.startCh, to: segment.endCh }),
@@ -83,12 +82,13 @@ export const inCubicMetres = (volume: number) => `${formatVolume(volume)} m³`;
 /** Name and value: the four main figures, then the details. */
 export function summaryRows(result: Result): [string, string][] {
   const { job, segments } = result;
-  const ends: [string, string][] = job.closed
-    ? [['Bottom at the join', inMetres(segments[0].bottomLevel)]]
-    : [
-        ['Bottom at start', inMetres(segments[0].bottomLevel)],
-        ['Bottom at end', inMetres(segments[segments.length - 1].bottomLevel)],
-      ];
+  const ends: [string, string][] =
+    job.closed && segments[0].bottomLevel === segments[segments.length - 1].bottomLevel
+      ? [['Bottom at the join', inMetres(segments[0].bottomLevel)]]
+      : [
+          ['Bottom at start', inMetres(segments[0].bottomLevel)],
+          ['Bottom at end', inMetres(segments[segments.length - 1].bottomLevel)],
+        ];
   return [
     ['Net concrete', inCubicMetres(result.volumeNet)],
     [`With ${job.wastagePct} % wastage`, inCubicMetres(result.volumeGross)],

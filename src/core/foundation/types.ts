@@ -92,6 +92,7 @@ export interface Result extends Quantities {
   /** The input that this result belongs to. */
   job: Job;
   layoutKind: LayoutKind;
+  /** Without the removals that matched no step. */
   edits: Edits;
   segments: readonly Segment[];
   steps: readonly Step[];

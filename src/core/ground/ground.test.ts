@@ -160,6 +160,12 @@ describe('editing rows', () => {
     ).toBe(true);
   });
 
+  test('a value is never read in a new mode for want of the points before it', () => {
+    const rows = rowsOf([0, ''], [5, 2, 'grade'], [9, 10]);
+    expect([changeMode(rows, 1, 'level'), changeMode(rows, 2, 'grade')]).toEqual([null, null]);
+    expect(changeMode(rows, 1, 'ratio')[1].inputValue).toBe('50');
+  });
+
   test('a change of mode converts the value, and flat ground has no ratio', () => {
     const converted = (rows, mode) => changeMode(rows, 1, mode)[1].inputValue;
     expect([converted(SLOPE, 'grade'), converted(SLOPE, 'ratio')]).toEqual(['-10', '-10']);

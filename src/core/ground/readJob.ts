@@ -6,7 +6,7 @@ import { formatCount } from '../model/words';
 import { extentOf } from './line';
 import { cornerClearances, nameCorners, readMark, TOO_MANY_MARKS } from './marks';
 import { PARAMETER_NOUNS, readParameters, type ParameterName } from './parameters';
-import { resolveGround, type Ground, type GroundRow, type RowField } from './resolve';
+import { resolveGround, TOO_FEW_POINTS, type Ground, type GroundRow, type RowField } from './resolve';
 
 export type RunInput = Parameters & Pick<Run, 'datumMode' | 'layout' | 'closed' | 'marks'>;
 export type RowInput = GroundRow & { corner?: boolean };
@@ -73,6 +73,7 @@ export function readJob(run: RunInput, rows: readonly RowInput[], ground: Ground
 
 /** Where a problem is, to follow a word such as "check". */
 export function problemPlace(problem: Problem): string {
+  if (problem.refusal === TOO_FEW_POINTS) return 'the points';
   if (problem.place === 'point') return `point ${formatCount(problem.index + 1)}`;
   return problem.place === 'mark' ? 'a marked length' : `the ${PARAMETER_NOUNS[problem.name]}`;
 }

@@ -18,6 +18,7 @@ export interface Ground {
   points: readonly Point[] | null;
 }
 
+export const TOO_FEW_POINTS = refuse('A run needs at least two points.', true);
 export const TOO_MANY_POINTS = `A run can have ${formatCount(LIMITS.points)} points at most.`;
 
 // Rows are immutable, so a keystroke in a long survey reads only the row that it changed.
@@ -69,7 +70,7 @@ export function resolveGround(rows: readonly GroundRow[]): Ground {
   });
   if (refusals.size === 0 && points.length < 2) {
     const firstBlank = resolved.indexOf(null);
-    refusals.set(firstBlank < 0 ? 0 : firstBlank, { chainage: refuse('A run needs at least two points.', true) });
+    refusals.set(firstBlank < 0 ? 0 : firstBlank, { chainage: TOO_FEW_POINTS });
   }
   return { resolved, refusals, points: refusals.size === 0 ? points : null };
 }

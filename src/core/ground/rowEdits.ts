@@ -3,7 +3,7 @@ import { newId } from '../model/identity';
 import type { Point } from '../model/job';
 import { formatEntry, type Entry } from '../model/numbers';
 import type { GroundPoint, InputMode } from '../model/records';
-import { formatMetres, roundHalfUp, type Mm } from '../model/units';
+import { formatMetres, roundHalfUp } from '../model/units';
 import { levelBetween } from './line';
 import { readRow, resolveGround, type GroundRow, type RowField } from './resolve';
 import { Traverse } from './traverse';
@@ -99,27 +99,40 @@ export function insertRowAfter(rows: Rows, index: number): Rows {
   return holdLevels(spliced(rows, index + 1, 0, row), spliced(resolved, index + 1, 0, point));
 }
 
-/** In thousandths. Flat ground gives an infinite ratio. */
-function slopeAs(mode: InputMode, entry: Entry, length: Mm, rise: Mm): number {
+/** The nearest row before or after that is not blank. */
+function neighbour(rows: Rows, index: number, way: 1 | -1): number {
+  let other = index + way;
+  while (rows[other] && readRow(rows[other]).blank) other += way;
+  return other;
+}
+
+/** Gives a level row the level of the straight line between its neighbours, at its chainage. */
+export function keepOnLine(rows: Rows, index: number): Rows {
+  const { resolved } = resolveGround(rows);
+  const [before, point, after] = [neighbour(rows, index, -1), index, neighbour(rows, index, 1)].map(at => resolved[at]);
+  if (!before || !point || !after || rows[index].inputMode !== 'level') return rows;
+  return changeRow(rows, index, { inputValue: formatMetres(levelBetween(before, after, point.chainage)) });
+}
+
+/** In thousandths, or null where that needs a point that is not yet right. Flat ground gives an infinite ratio. */
+function convert(entry: Entry, mode: InputMode, point: Point | null, from: Point | null): number | null {
   if (entry.mode === mode) return entry.thousandths;
   // A grade times its ratio is 100, so one converts to the other without passing through rounded levels.
-  if (entry.mode !== 'level') return 100e6 / entry.thousandths;
+  if (entry.mode !== 'level' && mode !== 'level') return 100e6 / entry.thousandths;
+  if (mode === 'level') return point && point.level;
+  if (!point || !from) return null;
+  const [length, rise] = [point.chainage - from.chainage, point.level - from.level];
   return mode === 'grade' ? (rise * 100_000) / length : (length * 1000) / rise;
 }
 
-/** Converts the value to the nearest three decimals. A row that gives no level yet keeps its text. */
-export function changeMode(rows: Rows, index: number, inputMode: InputMode): Rows {
+/** Converts the value to the nearest three decimals. A wrong value keeps its text. Null if a right one cannot be converted yet. */
+export function changeMode(rows: Rows, index: number, inputMode: InputMode): Rows | null {
   if (rows[index].inputMode === inputMode) return rows;
-  const { resolved } = resolveGround(rows);
-  const point = resolved[index];
+  const { resolved, refusals } = resolveGround(rows);
   const { entry } = readRow(rows[index]);
-  if (!point || !entry.ok) return changeRow(rows, index, { inputMode });
-  if (inputMode === 'level') return changeRow(rows, index, { inputMode, inputValue: formatMetres(point.level) });
-
-  let previous = index - 1;
-  while (previous >= 0 && readRow(rows[previous]).blank) previous--;
-  const from = resolved[previous];
-  const slope = from ? slopeAs(inputMode, entry.value, point.chainage - from.chainage, point.level - from.level) : NaN;
-  const inputValue = Number.isFinite(slope) ? formatEntry({ mode: inputMode, thousandths: roundHalfUp(slope) }) : '';
+  if (!entry.ok || refusals.get(index)?.inputValue) return changeRow(rows, index, { inputMode });
+  const value = convert(entry.value, inputMode, resolved[index], resolved[neighbour(rows, index, -1)]);
+  if (value === null) return null;
+  const inputValue = Number.isFinite(value) ? formatEntry({ mode: inputMode, thousandths: roundHalfUp(value) }) : '';
   return changeRow(rows, index, { inputMode, inputValue });
 }

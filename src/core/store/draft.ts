@@ -1,8 +1,8 @@
 // The open run, with its one undo history.
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import undoable, { ActionCreators } from 'redux-undo';
+import undoable, { newHistory } from 'redux-undo';
 import type { Rows } from '../ground/rowEdits';
-import type { Run } from '../model/records';
+import type { Run, StaffSetup } from '../model/records';
 
 export interface Draft {
   run: Run;
@@ -14,7 +14,8 @@ const UNDO_LIMIT = 200;
 export const draftOpened = createAction<Draft>('draft/opened');
 /** Edits that follow each other with the same `typing` key are undone as one. */
 export const draftEdited = createAction<{ draft: Draft; typing?: string }>('draft/edited');
-export const { undo, redo } = ActionCreators;
+/** Where the laser stands is a fact about the site and not an edit, so no undo brings an old set-up back. */
+export const staffSetUp = createAction<StaffSetup | null>('draft/staffSetUp');
 
 // A plain reducer, because a slice would walk and freeze 20,000 rows on every keystroke.
 const replaceDraft = (draft: Draft | null = null, action: UnknownAction): Draft | null =>
@@ -25,5 +26,9 @@ const withHistory = undoable(replaceDraft, {
   groupBy: action => (draftEdited.match(action) && action.payload.typing) || null,
 });
 
-export const draftReducer: typeof withHistory = (history, action) =>
-  withHistory(draftOpened.match(action) ? { past: [], present: action.payload, future: [] } : history, action);
+export const draftReducer: typeof withHistory = (history, action) => {
+  if (draftOpened.match(action)) return withHistory({ past: [], present: action.payload, future: [] }, action);
+  if (!history || !staffSetUp.match(action)) return withHistory(history, action);
+  const setUp = (draft: Draft | null) => draft && { ...draft, run: { ...draft.run, staff: action.payload } };
+  return newHistory(history.past.map(setUp), setUp(history.present), history.future.map(setUp));
+};

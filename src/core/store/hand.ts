@@ -13,22 +13,30 @@ interface Hand {
   cell: Cell | null;
   /** The cell should take the keyboard as soon as it is on screen. */
   summoned: boolean;
+  /** A point just inserted. It slides along the ground line until the hand leaves its chainage. */
+  insertedId: string | null;
   /** Counts the fields left, so that each visit to a field is one entry in the undo history. */
   visit: number;
 }
 
-const empty: Hand = { cell: null, summoned: false, visit: 0 };
+const empty: Hand = { cell: null, summoned: false, insertedId: null, visit: 0 };
 
 export const hand = createSlice({
   name: 'hand',
   initialState: empty,
   reducers: {
     cellSummoned: (state, { payload }: PayloadAction<Cell>) => ({ ...state, cell: payload, summoned: true }),
-    cellEntered: (state, { payload }: PayloadAction<Cell>) => ({ ...state, cell: payload, summoned: false }),
+    cellEntered: (state, { payload }: PayloadAction<Cell>) => ({
+      ...state,
+      cell: payload,
+      summoned: false,
+      insertedId: payload.rowId === state.insertedId && payload.field === 'chainage' ? state.insertedId : null,
+    }),
+    pointInserted: state => ({ ...state, insertedId: state.cell?.rowId ?? null }),
     handEmptied: state => ({ ...empty, visit: state.visit }),
     fieldLeft: state => ({ ...state, visit: state.visit + 1 }),
   },
   extraReducers: builder => builder.addCase(draftOpened, () => empty),
 });
 
-export const { cellSummoned, cellEntered, handEmptied, fieldLeft } = hand.actions;
+export const { cellSummoned, cellEntered, handEmptied, pointInserted, fieldLeft } = hand.actions;

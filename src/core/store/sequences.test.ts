@@ -9,7 +9,7 @@ import * as layout from './actions/layout';
 import * as points from './actions/points';
 import { loadProject } from './actions/projects';
 import { addRun, deleteRun, duplicateRun, openRun } from './actions/runs';
-import { redo, undo } from './draft';
+import { redo, undo } from './actions/history';
 import { selectDraft, selectResult, selectRows, selectRun } from './selectors';
 import { levelRows, startApp } from './testing/app';
 

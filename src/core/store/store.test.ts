@@ -4,7 +4,8 @@ import { importPoints, leaveCell, typeInCell } from './actions/points';
 import { createProject, deleteProject } from './actions/projects';
 import { saveReport } from './actions/reports';
 import { addRun, deleteRun, duplicateRun, openRun } from './actions/runs';
-import { redo, undo } from './draft';
+import { redo, undo } from './actions/history';
+import { staffSetUp } from './draft';
 import { selectJob, selectResult, selectRows, selectRun } from './selectors';
 import { levelRows, startApp } from './testing/app';
 
@@ -24,8 +25,22 @@ test('each visit to a field is one entry in the history', async () => {
     for (const typed of visit) dispatch(typeInCell(cell, typed));
     dispatch(leaveCell(cell));
   }
-  const texts = [undo(), undo(), redo()].map(action => dispatch(action) && text());
+  const texts = [undo(), undo(), redo()].map(action => {
+    dispatch(action);
+    return text();
+  });
   expect(texts).toEqual(['10.500', '', '10.500']);
+});
+
+test('undo names the input that it changed, and never brings back an old staff set-up', async () => {
+  const { dispatch, getState } = await startApp();
+  dispatch(importPoints(SLOPE, 'replace'));
+  dispatch(typeInCell(valueCell(getState(), 0), '10.3'));
+  const staff = { method: 'laser', laserLevel: '11.4', enteredAt: '2027-01-06T08:00:00Z' };
+  dispatch(staffSetUp(staff));
+  dispatch(undo());
+  expect(getState().session.notice.text).toBe('Point 1 is now Ch 0, 10.');
+  expect(selectRun(getState()).staff).toEqual(staff);
 });
 
 test('a keystroke in a long run writes one point, its run and its project', async () => {

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { problemPlace } from '../../../core/ground/readJob';
+import { TOO_FEW_POINTS } from '../../../core/ground/resolve';
 import type { Mark } from '../../../core/model/records';
-import { jumpToChainage, moveToNextCell, summonRow } from '../../../core/store/actions/points';
-import { redo, undo } from '../../../core/store/draft';
+import { addPoint, jumpToChainage, moveToNextCell, summonRow } from '../../../core/store/actions/points';
+import { redo, undo } from '../../../core/store/actions/history';
 import { selectCanRedo, selectCanUndo, selectProblem, selectRows, selectRun } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { Button, IconButton, Touch } from '../../ui/Button';
@@ -16,19 +17,18 @@ import { MarkSheet } from '../shared/MarkSheet';
 import { Header, Screen } from '../shared/Screen';
 import { useRunHeading } from '../shared/useRunHeading';
 import { LiveChart } from './LiveChart';
-import type { Fold } from './ParametersFold';
+import { summon, type Fold } from './ParametersFold';
 import { PointsList } from './PointsList';
 
 /** Fewer rows than this are quicker to scroll than to search. */
 const LONG_TABLE = 10;
 
-function EditorHeader() {
+function EditorHeader({ onJump }: { onJump(): void }) {
   const dispatch = useAppDispatch();
   const isLong = useAppSelector(state => selectRows(state).length >= LONG_TABLE);
-  const [jumping, setJumping] = useState(false);
   return (
     <Header {...useRunHeading()}>
-      {isLong && <IconButton icon="search" label="Jump to a chainage" onPress={() => setJumping(true)} />}
+      {isLong && <IconButton icon="search" label="Jump to a chainage" onPress={onJump} />}
       <IconButton
         icon="undo"
         label="Undo"
@@ -41,15 +41,13 @@ function EditorHeader() {
         disabled={!useVisibleSelector(selectCanRedo)}
         onPress={() => dispatch(redo())}
       />
-      {jumping && (
-        <ChainageSheet onGo={chainage => dispatch(jumpToChainage(chainage))} onClose={() => setJumping(false)} />
-      )}
     </Header>
   );
 }
 
 function selectProblemLine(state: State): string | null {
   const problem = selectProblem(state);
+  if (problem?.refusal === TOO_FEW_POINTS) return 'Add a point';
   return problem && `${problem.refusal.unfinished ? 'Finish' : 'Check'} ${problemPlace(problem)}`;
 }
 
@@ -86,21 +84,28 @@ function EditorFooter({ onShowProblem }: { onShowProblem(): void }) {
 export function EditorScreen() {
   const store = useAppStore();
   const [fold, setFold] = useState<Fold>({ open: false });
+  const [jumping, setJumping] = useState(false);
   const [faultyMark, setFaultyMark] = useState<Mark | undefined>();
 
   const showProblem = () => {
     const problem = selectProblem(store.getState());
-    if (problem?.place === 'point') store.dispatch(summonRow(problem.index, problem.field));
-    if (problem?.place === 'parameter')
-      setFold(last => ({ open: true, summoned: problem.name, visit: (last.visit ?? 0) + 1 }));
+    if (problem?.refusal === TOO_FEW_POINTS) store.dispatch(addPoint());
+    else if (problem?.place === 'point') store.dispatch(summonRow(problem.index, problem.field));
+    if (problem?.place === 'parameter') setFold(summon(problem.name));
     if (problem?.place === 'mark')
       setFaultyMark(selectRun(store.getState()).marks.find(mark => mark.id === problem.id));
   };
 
   return (
-    <Screen header={<EditorHeader />} footer={<EditorFooter onShowProblem={showProblem} />}>
+    <Screen
+      header={<EditorHeader onJump={() => setJumping(true)} />}
+      footer={<EditorFooter onShowProblem={showProblem} />}
+    >
       <LiveChart />
       <PointsList fold={fold} onFold={setFold} />
+      {jumping && (
+        <ChainageSheet onGo={chainage => store.dispatch(jumpToChainage(chainage))} onClose={() => setJumping(false)} />
+      )}
       {faultyMark && <MarkSheet initial={faultyMark} onClose={() => setFaultyMark(undefined)} />}
     </Screen>
   );

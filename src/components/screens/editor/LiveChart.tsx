@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { RADIUS, SPACE } from '../../../config/theme';
 import type { Profile } from '../../../core/drawing/profile';
 import { indexOfRow, selectGround, selectProblem, selectResult } from '../../../core/store/selectors';
@@ -9,12 +8,11 @@ import { SmallChart } from '../../chart/SmallChart';
 import { Note } from '../../ui/Text';
 import { box, themed, useRules } from '../../ui/theme';
 import { useVisibleSelector } from '../shared/hooks';
+import { useIsCramped } from '../shared/keyboard';
 import { useSolvingStatus } from '../shared/useSolvingStatus';
 
 const SHARE_OF_SCREEN = 0.17;
 const LEAST_HEIGHT = 76;
-/** With less than this above the keyboard, as on a phone on its side, the field in hand needs all the room. */
-const ROOM_FOR_BOTH = 300;
 
 const useStyles = themed(palette => ({
   frame: { justifyContent: 'center', paddingTop: SPACE.xs, paddingRight: SPACE.s },
@@ -45,7 +43,7 @@ export function LiveChart() {
   if (shown && (shown.points !== good?.points || shown.result !== good.result)) setGood(shown);
 
   const screenHeight = useWindowDimensions().height;
-  if (screenHeight - useKeyboardState(keyboard => keyboard.height) < ROOM_FOR_BOTH) return null;
+  if (useIsCramped()) return null;
   const status = stale ? 'Out of date' : solving;
   return (
     <View style={[styles.frame, rules.below, { height: Math.max(LEAST_HEIGHT, screenHeight * SHARE_OF_SCREEN) }]}>

@@ -22,6 +22,10 @@ export interface Fold {
   visit?: number;
 }
 
+export const summon =
+  (name: ParameterName) =>
+  (last: Fold): Fold => ({ open: true, summoned: name, visit: (last.visit ?? 0) + 1 });
+
 const DATUM_MODES = [
   { value: 'site', label: 'Site datum' },
   { value: 'ffl', label: 'Adjacent FFL' },
@@ -29,7 +33,7 @@ const DATUM_MODES = [
 
 const LAYOUT_OPTIONS = LAYOUT_KINDS.map(kind => ({ value: kind, label: LAYOUTS[kind].name }));
 
-function RunParameters({ summoned }: { summoned?: ParameterName }) {
+function RunParameters({ summoned, onNewDatum }: { summoned?: ParameterName; onNewDatum(): void }) {
   const dispatch = useAppDispatch();
   const run = useVisibleSelector(selectRun);
   const [renaming, setRenaming] = useState(false);
@@ -39,7 +43,7 @@ function RunParameters({ summoned }: { summoned?: ParameterName }) {
         label="Course to"
         options={DATUM_MODES}
         value={run.datumMode}
-        onChange={mode => dispatch(chooseDatumMode(mode))}
+        onChange={mode => dispatch(chooseDatumMode(mode)) && onNewDatum()}
       />
       <ParameterFields
         parameters={run}
@@ -84,7 +88,13 @@ export function ParametersFold({ fold, onFold }: { fold: Fold; onFold(fold: Fold
         </View>
         <Icon name={fold.open ? 'fold' : 'unfold'} />
       </Touch>
-      {fold.open && <RunParameters key={fold.visit} summoned={fold.summoned} />}
+      {fold.open && (
+        <RunParameters
+          key={fold.visit}
+          summoned={fold.summoned}
+          onNewDatum={() => onFold(summon('datumLevel')(fold))}
+        />
+      )}
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ComponentProps, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { shallowEqual } from 'react-redux';
+import { inMetres } from '../../../core/model/words';
 import { editRun } from '../../../core/store/actions/edit';
 import { addPoint } from '../../../core/store/actions/points';
 import { cellSummoned } from '../../../core/store/hand';
-import { indexOfRow, selectRowIds, selectRun } from '../../../core/store/selectors';
+import { indexOfRow, selectGround, selectRowIds, selectRun } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/Choice';
 import { List, type ListRef } from '../../ui/List';
@@ -14,14 +14,10 @@ import { Heading, Note } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { useAppDispatch, useAppSelector, useAppStore } from '../shared/hooks';
-import { KEYBOARD_CLEARANCE } from '../shared/Screen';
+import { ScrollClearOfKeyboard } from '../shared/keyboard';
 import { ParametersFold, type Fold } from './ParametersFold';
 import { PointMenu } from './PointMenu';
 import { PointRow } from './PointRow';
-
-const ScrollClearOfKeyboard = (props: ComponentProps<typeof KeyboardAwareScrollView>) => (
-  <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />
-);
 
 function TableHead() {
   const navigation = useRoutes();
@@ -38,16 +34,23 @@ function TableHead() {
 
 function TableFoot() {
   const dispatch = useAppDispatch();
+  const gap = useAppSelector(state => {
+    const { points } = selectGround(state);
+    return points ? Math.abs(points[0].level - points[points.length - 1].level) : 0;
+  });
   const closed = useAppSelector(state => selectRun(state).closed);
   return (
     <View style={box.form}>
       <Button label="Add point" icon="add" onPress={() => dispatch(addPoint())} />
       <Toggle
         label="Closed"
-        hint="The run goes round a building, so the trench must meet itself."
+        hint="The run goes round a building. Its last point is the first one again."
         value={closed}
         onChange={value => dispatch(editRun({ closed: value }))}
       />
+      {closed && gap !== 0 && (
+        <Note tone="caution">The ground at the two ends differs by {inMetres(gap)}. Is the closing point missing?</Note>
+      )}
     </View>
   );
 }

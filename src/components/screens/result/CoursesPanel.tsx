@@ -11,12 +11,14 @@ import { Note } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppDispatch } from '../shared/hooks';
 import { useFromResult, useResult, type PanelProps, type RowProps } from './panel';
+import { staffFacts, useCollimation } from './staff';
 import { Entry, Table } from './Table';
 
 function CourseRow({ index, onGoTo }: RowProps) {
+  const collimation = useCollimation();
   const row = useFromResult(result => {
     const top = result.tops[index];
-    return top && { ...courseRow(result, index), middle: Math.round((top.from + top.to) / 2) };
+    return top && { ...courseRow(result, index), top: top.level, middle: Math.round((top.from + top.to) / 2) };
   });
   if (!row) return null;
   return (
@@ -31,6 +33,7 @@ function CourseRow({ index, onGoTo }: RowProps) {
         facts={[
           { name: 'Top of concrete', value: row.level },
           { name: `Courses ${row.side}`, value: row.courses },
+          ...staffFacts(collimation, [['concrete', row.top]]),
         ]}
       />
     </Entry>

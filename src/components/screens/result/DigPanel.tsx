@@ -1,7 +1,8 @@
-import { useState } from 'react';
 import { View } from 'react-native';
+import { topsAlong } from '../../../core/foundation/settingOut';
 import { digRow } from '../../../core/foundation/tables';
 import { formatRecent } from '../../../core/model/dates';
+import { formatMetres, type Mm } from '../../../core/model/units';
 import { inMetres } from '../../../core/model/words';
 import { selectRun } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
@@ -9,24 +10,30 @@ import { Facts } from '../../ui/Facts';
 import { Note, Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppSelector } from '../shared/hooks';
-import { useFromResult, type PanelProps, type RowProps } from './panel';
+import { useFromResult, useResult, type PanelProps, type RowProps } from './panel';
 import { staffFacts, useCollimation } from './staff';
-import { StaffSheet } from './StaffSheet';
 import { Entry, Table } from './Table';
 
 function DigRow({ index, onGoTo }: RowProps) {
   const collimation = useCollimation();
-  const row = useFromResult(
-    result => result.segments[index] && { ...result.segments[index], ...digRow(result, index) },
-  );
-  if (!row) return null;
-  const staff = staffFacts(collimation, row.bottomLevel, row.topLevel);
+  const result = useResult();
+  const segment = result?.segments[index];
+  if (!result || !segment) return null;
+  const row = digRow(result, index);
+  const tops = topsAlong(result, segment);
+  const staff = staffFacts(collimation, [
+    ['bottom', segment.bottomLevel],
+    ...tops.map(({ to, level }): [string, Mm] => [
+      tops.length > 1 ? `concrete to ${formatMetres(to)}` : 'concrete',
+      level,
+    ]),
+  ]);
   return (
     <Entry
       testID={`dig-${index + 1}`}
       title={`Ch ${row.from} to ${row.to}`}
       note={row.corners}
-      onPress={() => onGoTo(Math.round((row.startCh + row.endCh) / 2))}
+      onPress={() => onGoTo(Math.round((segment.startCh + segment.endCh) / 2))}
     >
       <Facts
         facts={[
@@ -40,10 +47,9 @@ function DigRow({ index, onGoTo }: RowProps) {
   );
 }
 
-function Head() {
+function Head({ onSetUp }: PanelProps) {
   const setup = useAppSelector(state => selectRun(state).staff);
   const collimation = useCollimation();
-  const [settingUp, setSettingUp] = useState(false);
   return (
     <View style={[box.row, box.bar]}>
       <View style={box.fill}>
@@ -51,14 +57,12 @@ function Head() {
           <>
             <Text type="strong">Collimation {inMetres(collimation)}</Text>
             <Note>Entered {formatRecent(setup.enteredAt)}. Set up again if the laser has moved.</Note>
-<Note>Over an overlap, concrete takes the upper length’s reading.</Note>
           </>
         ) : (
           <Note>Set up the level or laser to get staff readings.</Note>
         )}
       </View>
-      <Button label="Set up staff readings" text="Set up" onPress={() => setSettingUp(true)} />
-      {settingUp && <StaffSheet setup={setup} onClose={() => setSettingUp(false)} />}
+      <Button label="Set up staff readings" text="Set up" onPress={onSetUp} />
     </View>
   );
 }

@@ -9,10 +9,10 @@ import type { Result } from '../../../core/foundation/types';
 import { formatMetres } from '../../../core/model/units';
 import { countOf, signed } from '../../../core/model/words';
 import { nudge, resetToOptimal } from '../../../core/store/actions/layout';
-import { redo, undo } from '../../../core/store/draft';
+import { redo, undo } from '../../../core/store/actions/history';
 import { selectCanRedo, selectCanUndo, selectEdits } from '../../../core/store/selectors';
 import type { State, Thunk } from '../../../core/store/state';
-import { Button, Touch } from '../../ui/Button';
+import { Button, IconButton, Touch } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
@@ -22,9 +22,8 @@ import { useResult } from './panel';
 const styles = StyleSheet.create({
   tool: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
   offset: { flex: 1.4, alignItems: 'center' },
-  effect: { paddingLeft: SPACE.m },
   reset: { maxWidth: '40%' },
-  words: { flex: 1, paddingVertical: SPACE.xs },
+  words: { flex: 1, paddingVertical: SPACE.xs, paddingHorizontal: SPACE.m },
 });
 
 interface Action {
@@ -47,8 +46,8 @@ const ACTIONS: Record<'down' | 'up' | 'undo' | 'redo', Action> = {
     act: nudge(1),
     isPossible: state => selectEdits(state).nudgeOffset < LIMITS.nudge,
   },
-  undo: { label: 'Undo', text: 'Undo', act: dispatch => dispatch(undo()), isPossible: selectCanUndo },
-  redo: { label: 'Redo', text: 'Redo', act: dispatch => dispatch(redo()), isPossible: selectCanRedo },
+  undo: { label: 'Undo', text: 'Undo', act: undo(), isPossible: selectCanUndo },
+  redo: { label: 'Redo', text: 'Redo', act: redo(), isPossible: selectCanRedo },
 };
 
 function Tool({ name }: { name: keyof typeof ACTIONS }) {
@@ -81,15 +80,17 @@ const ResetButton = memo(function ResetButton() {
 function EffectLine() {
   const rules = useRules();
   const edits = useAppSelector(selectEdits);
-  const effect = useEffectOfEdit(useResult());
-  const removed = edits.removedStepIds.length;
+  const result = useResult();
+  const effect = useEffectOfEdit(result);
+  const removed = result?.edits.removedStepIds.length ?? 0;
   if (effect === null && !hasEdits(edits)) return null;
   return (
-    <View style={[box.tightRow, styles.effect, rules.panel]}>
-      <Note role="status" tone="ink" style={styles.words}>
-        {effect ?? (removed > 0 ? `${countOf(removed, 'step')} removed` : 'Nudged')}
-      </Note>
+    <View style={[box.tightRow, rules.panel]}>
+      {/* On the left, away from where Remove step was a moment ago. */}
       {hasEdits(edits) && <ResetButton />}
+      <Note role="status" tone="ink" style={styles.words}>
+        {effect ?? `${countOf(removed, 'step')} removed${edits.nudgeOffset === 0 ? '' : ', nudged'}`}
+      </Note>
     </View>
   );
 }
@@ -104,15 +105,24 @@ function Offset() {
   );
 }
 
-export const EditBar = () => (
+export function SlimUndo() {
+  const dispatch = useAppDispatch();
+  return (
+    <IconButton icon="undo" label="Undo" disabled={!useAppSelector(selectCanUndo)} onPress={() => dispatch(undo())} />
+  );
+}
+
+export const EditBar = ({ slim }: { slim: boolean }) => (
   <>
     <EffectLine />
-    <View style={box.tightRow}>
-      <Tool name="down" />
-      <Offset />
-      <Tool name="up" />
-      <Tool name="undo" />
-      <Tool name="redo" />
-    </View>
+    {!slim && (
+      <View style={box.tightRow}>
+        <Tool name="down" />
+        <Offset />
+        <Tool name="up" />
+        <Tool name="undo" />
+        <Tool name="redo" />
+      </View>
+    )}
   </>
 );

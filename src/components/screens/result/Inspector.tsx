@@ -69,7 +69,10 @@ function SpotInspector({ slim, onMark }: Props) {
     { name: 'Dig', value: formatMetres(spot.depth) },
     { name: 'Concrete', value: formatMetres(spot.top) },
   ];
-  const staff = staffFacts(collimation, spot.bottom, spot.top);
+  const staff = staffFacts(collimation, [
+    ['bottom', spot.bottom],
+    ['concrete', spot.top],
+  ]);
   const markHere = (kind: Mark['kind']) => () => onMark(newMark(kind, formatMetres(spot.chainage)));
   return (
     <>

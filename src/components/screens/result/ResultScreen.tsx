@@ -15,10 +15,11 @@ import { MarkSheet } from '../shared/MarkSheet';
 import { BackButton, Header, Screen } from '../shared/Screen';
 import { useRunHeading } from '../shared/useRunHeading';
 import { ChartTools } from './ChartTools';
-import { EditBar } from './EditBar';
+import { EditBar, SlimUndo } from './EditBar';
 import { Inspector } from './Inspector';
 import type { GoTo, PanelProps } from './panel';
 import { Panels, Solving } from './Panels';
+import { StaffSheet } from './StaffSheet';
 import { WarningBanner } from './WarningBanner';
 
 /** The chart's share of the height. A short screen needs more of it for the tables. */
@@ -55,7 +56,7 @@ function ResultChart({ controls, height }: { controls: RefObject<ChartControls |
 }
 
 /** The one line that a phone on its side has beside the chart's tools. */
-function SlimStatus(props: PanelProps) {
+function SlimStatus(props: Omit<PanelProps, 'onSetUp'>) {
   const solved = useAppSelector(state => selectResult(state) !== null);
   const hasSelection = useAppSelector(state => selectSelection(state) !== null);
   if (!solved) return <Solving />;
@@ -68,6 +69,8 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
   const calculable = useAppSelector(state => selectJob(state) !== null);
   const chart = useRef<ChartControls>(null);
   const [mark, setMark] = useState<Mark | null>(null);
+  const [settingUp, setSettingUp] = useState(false);
+  const setUp = useCallback(() => setSettingUp(true), []);
   const { width, height } = useWindowDimensions();
   const chartOnly = width > height && height < LOW_SCREEN;
 
@@ -86,7 +89,7 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
   );
 
   return (
-    <Screen header={!chartOnly && <ResultHeader />} footer={!chartOnly && <EditBar />}>
+    <Screen header={!chartOnly && <ResultHeader />} footer={<EditBar slim={chartOnly} />}>
       <ResultChart
         controls={chart}
         height={chartOnly ? null : height * CHART_SHARE[height < SHORT_SCREEN ? 'short' : 'tall']}
@@ -94,6 +97,7 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
       <View style={box.tightRow}>
         {chartOnly && <BackButton />}
         <ChartTools fills={!chartOnly} chart={chart} onGoTo={goTo} />
+        {chartOnly && <SlimUndo />}
         {chartOnly && (
           <View style={box.fill}>
             <SlimStatus onGoTo={goTo} onMark={setMark} />
@@ -103,10 +107,11 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
       {!chartOnly && (
         <>
           <WarningBanner onGoTo={goTo} />
-          <Panels onGoTo={goTo} onMark={setMark} />
+          <Panels onGoTo={goTo} onMark={setMark} onSetUp={setUp} />
           <Inspector onMark={setMark} />
         </>
       )}
+      {settingUp && <StaffSheet onClose={() => setSettingUp(false)} />}
       {mark && <MarkSheet initial={mark} onClose={() => setMark(null)} />}
     </Screen>
   );

@@ -3,22 +3,24 @@ import { collimationOf, readStaffFields } from '../../../core/foundation/setting
 import { now } from '../../../core/model/identity';
 import type { StaffSetup } from '../../../core/model/records';
 import { inMetres } from '../../../core/model/words';
-import { editRun } from '../../../core/store/actions/edit';
+import { staffSetUp } from '../../../core/store/draft';
+import { selectRun } from '../../../core/store/selectors';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { LengthField } from '../../ui/LengthField';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
-import { useAppDispatch } from '../shared/hooks';
+import { useAppDispatch, useAppSelector } from '../shared/hooks';
 
 const METHODS = [
   { value: 'benchmark', label: 'From a benchmark' },
   { value: 'laser', label: 'Laser height' },
 ] as const;
 
-export function StaffSheet({ setup, onClose }: { setup: StaffSetup | null; onClose(): void }) {
+export function StaffSheet({ onClose }: { onClose(): void }) {
   const dispatch = useAppDispatch();
+  const setup = useAppSelector(state => selectRun(state).staff);
   const [initial] = useState({
     method: 'benchmark' as StaffSetup['method'],
     benchmark: '',
@@ -35,7 +37,7 @@ export function StaffSheet({ setup, onClose }: { setup: StaffSetup | null; onClo
   const collimation = collimationOf(entered());
   const finish = (staff: StaffSetup | null) => {
     onClose();
-    dispatch(editRun({ staff }));
+    dispatch(staffSetUp(staff));
   };
   const field = (name: keyof typeof readStaffFields) => ({
     insist,

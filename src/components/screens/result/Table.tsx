@@ -27,14 +27,15 @@ interface Props extends PanelProps {
 }
 
 /** Each row reads its own figures, so the list is redrawn only when its length changes. */
-export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark }: Props) {
+export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark, onSetUp }: Props) {
   const list = useRef<ListRef<number>>(null);
+  const handlers = useMemo(() => ({ onGoTo, onMark, onSetUp }), [onGoTo, onMark, onSetUp]);
   const indices = useMemo(() => range(count), [count]);
   const renderRow = useCallback<ListRenderItem<number>>(
-    ({ item }) => <Row index={item} onGoTo={onGoTo} onMark={onMark} />,
-    [Row, onGoTo, onMark],
+    ({ item }) => <Row index={item} {...handlers} />,
+    [Row, handlers],
   );
-  const head = useMemo(() => Head && <Head onGoTo={onGoTo} onMark={onMark} />, [Head, onGoTo, onMark]);
+  const head = useMemo(() => Head && <Head {...handlers} />, [Head, handlers]);
   useEffect(() => {
     if (shown >= 0) void list.current?.scrollToIndex({ index: shown });
   }, [shown]);

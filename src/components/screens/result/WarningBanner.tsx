@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import { countOf, formatCount } from '../../../core/model/words';
-import { applyRemedy } from '../../../core/store/actions/layout';
+import { applyRemedy, forgetStaleRemovals } from '../../../core/store/actions/layout';
 import { tabChosen } from '../../../core/store/view';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -34,6 +34,9 @@ export function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
           onPress={() => dispatch(applyRemedy(warning))}
           style={styles.remedy}
         />
+      )}
+      {cause === 'staleRemoval' && (
+        <Button label="Dismiss" kind="plain" onPress={() => dispatch(forgetStaleRemovals())} />
       )}
       {others > 0 && (
         <Button

@@ -12,7 +12,9 @@ export type GoTo = (chainage: Mm, kind?: Selection['kind']) => void;
 
 export interface PanelProps {
   onGoTo: GoTo;
+  // The screen holds these sheets, so that turning the phone loses nothing typed in them.
   onMark(mark: Mark): void;
+  onSetUp(): void;
 }
 
 export interface RowProps extends PanelProps {

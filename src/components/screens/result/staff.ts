@@ -6,12 +6,11 @@ import { useAppSelector } from '../shared/hooks';
 
 export const useCollimation = (): Mm | null => useAppSelector(state => collimationOf(selectRun(state).staff));
 
-/** The staff readings on the trench bottom and on the concrete. None until the level is set up. */
-export function staffFacts(collimation: Mm | null, bottom: Mm, top: Mm): Fact[] {
+/** The staff reading on each named level. None until the level is set up. */
+export function staffFacts(collimation: Mm | null, levels: [name: string, level: Mm][]): Fact[] {
   if (collimation === null) return [];
-  const fact = (name: string, level: Mm) => {
+  return levels.map(([name, level]) => {
     const { reading, flag } = staffReading(collimation, level);
-    return { name, value: formatMetres(reading), flag };
-  };
-  return [fact('Staff on bottom', bottom), fact('Staff on concrete', top)];
+    return { name: `Staff on ${name}`, value: formatMetres(reading), flag };
+  });
 }

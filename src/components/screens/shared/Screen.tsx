@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TOUCH } from '../../../config/theme';
 import { flushSaves } from '../../../core/store/actions/account';
@@ -10,15 +10,17 @@ import { Note, Text } from '../../ui/Text';
 import { box, themed, useRules } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { useAppDispatch, useAppSelector } from './hooks';
+import { ScrollClearOfKeyboard, useIsCramped } from './keyboard';
 
-/** Keeps a field, and the error under it, clear of the footer that rides on the keyboard. */
-export const KEYBOARD_CLEARANCE = 3 * TOUCH;
+/** A second tap meant for the last screen's button must not press this one's (ms). */
+const DOUBLE_TAP = 400;
 
 const useStyles = themed(palette => ({
   screen: { flex: 1, backgroundColor: palette.paper },
   header: { minHeight: TOUCH + SPACE.xs },
   home: { paddingLeft: SPACE.m },
   footer: { backgroundColor: palette.paper },
+  deaf: { pointerEvents: 'none' },
 }));
 
 interface HeaderProps {
@@ -56,6 +58,20 @@ function SaveFailure() {
   return failed && <Banner severity="danger" text="Could not save, retry" onPress={() => dispatch(flushSaves())} />;
 }
 
+function StickyFooter({ inset, children }: { inset: number; children: ReactNode }) {
+  const styles = useStyles();
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <KeyboardStickyView offset={{ opened: inset }} style={[styles.footer, useRules().above]}>
+      <View style={isNew && styles.deaf}>{children}</View>
+    </KeyboardStickyView>
+  );
+}
+
 interface Props {
   header: ReactNode;
   /** The main action, within reach of the thumb and above the keyboard. */
@@ -67,22 +83,18 @@ interface Props {
 
 export function Screen({ header, footer, failure, children }: Props) {
   const styles = useStyles();
-  const rules = useRules();
+  const isCramped = useIsCramped();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
       role="main"
       style={[styles.screen, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
     >
-      {header}
+      {!isCramped && header}
       <SaveFailure />
       {failure ? <Banner severity="danger" text={failure} /> : null}
       <View style={box.fill}>{children}</View>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, rules.above]}>
-          {footer}
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <StickyFooter inset={bottom}>{footer}</StickyFooter> : null}
     </View>
   );
 }
@@ -90,11 +102,5 @@ export function Screen({ header, footer, failure, children }: Props) {
 export const Footer = ({ children }: { children: ReactNode }) => <View style={[box.wrap, box.bar]}>{children}</View>;
 
 export const Form = ({ children }: { children: ReactNode }) => (
-  <KeyboardAwareScrollView
-    bottomOffset={KEYBOARD_CLEARANCE}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={box.form}
-  >
-    {children}
-  </KeyboardAwareScrollView>
+  <ScrollClearOfKeyboard contentContainerStyle={box.form}>{children}</ScrollClearOfKeyboard>
 );

@@ -1,17 +1,10 @@
-import type { GoDeeper, Job } from '../../model/job';
-import type { LayoutKind } from '../../model/records';
+import type { GoDeeper } from '../../model/job';
 import type { Mm } from '../../model/units';
 import type { Sounding } from '../soundings';
-import type { Check, CheckId, ConcreteTop, Edits, Segment, Step, Warning } from '../types';
+import type { Check, CheckId, Result, Warning } from '../types';
 
 /** The final layout, edits included. The checks look only at this, and share no search code with the solver. */
-export interface Built {
-  job: Job;
-  layoutKind: LayoutKind;
-  edits: Edits;
-  segments: readonly Segment[];
-  steps: readonly Step[];
-  tops: readonly ConcreteTop[];
+export interface Built extends Pick<Result, 'job' | 'layoutKind' | 'edits' | 'segments' | 'steps' | 'tops'> {
   soundings: readonly Sounding[];
 }
 

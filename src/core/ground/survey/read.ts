@@ -2,7 +2,7 @@ import { LIMITS } from '../../../config/limits';
 import { formatEntry } from '../../model/numbers';
 import { formatMetres } from '../../model/units';
 import { formatCount } from '../../model/words';
-import { readRow, resolveGround, TOO_MANY_POINTS, type GroundRow } from '../resolve';
+import { readRow, resolveGround, TOO_FEW_POINTS, TOO_MANY_POINTS, type GroundRow } from '../resolve';
 import { pickCells } from './cells';
 import { alongColumns, checkColumns, findColumns, nameOf } from './columns';
 import { isObstacle, rowObstacle, stopBefore } from './obstacle';
@@ -16,7 +16,7 @@ type Profile = Pick<Survey, 'rows' | 'points'>;
 /** What each stage tells the user, whether or not a later one fails. */
 type Account = Pick<Survey, 'leftOut' | 'notes'>;
 
-const TOO_FEW: Obstacle = { message: 'A run needs at least two points.', ask: 'rows', answers: [] };
+const TOO_FEW: Obstacle = { message: TOO_FEW_POINTS.error, ask: 'rows', answers: [] };
 
 const toRow = ({ chainage, entry }: Shot): GroundRow => ({
   chainage: formatMetres(chainage),

@@ -8,7 +8,7 @@ import { TOO_MANY_MARKS } from '../../ground/marks';
 import { newId } from '../../model/identity';
 import type { DatumMode, LayoutKind, Mark, Run } from '../../model/records';
 import { formatMetres } from '../../model/units';
-import { selectRows, selectRun } from '../selectors';
+import { isKept, selectResult, selectRows, selectRun } from '../selectors';
 import { announced } from '../session';
 import type { Thunk } from '../state';
 import { changeSettings, permit } from './account';
@@ -30,19 +30,27 @@ export const resetToOptimal = (): Thunk => (dispatch, getState) => {
   if (hasEdits(selectRun(getState()))) dispatch(editRun({ nudgeOffset: 0, removedStepIds: [] }));
 };
 
+export const forgetStaleRemovals = (): Thunk => (dispatch, getState) => {
+  const result = selectResult(getState());
+  if (result) dispatch(editRun({ removedStepIds: [...result.edits.removedStepIds] }));
+};
+
 export const chooseLayout =
   (layout: LayoutKind): Thunk =>
   (dispatch, getState) => {
     if (layout === selectRun(getState()).layout) return;
     dispatch(editRun({ layout, removedStepIds: [] }));
-    dispatch(changeSettings({ lastLayout: layout }));
+    if (isKept(getState(), selectRun(getState()))) dispatch(changeSettings({ lastLayout: layout }));
   };
 
+/** Says whether the mode changed. */
 export const chooseDatumMode =
-  (datumMode: DatumMode): Thunk =>
+  (datumMode: DatumMode): Thunk<boolean> =>
   (dispatch, getState) => {
-    if (datumMode === selectRun(getState()).datumMode) return;
-    if (datumMode === 'site' || dispatch(permit({ feature: 'ffl' }))) dispatch(editRun({ datumMode }));
+    const changes =
+      datumMode !== selectRun(getState()).datumMode && (datumMode === 'site' || dispatch(permit({ feature: 'ffl' })));
+    if (changes) dispatch(editRun({ datumMode }));
+    return changes;
   };
 
 /** Adds a mark or replaces it, with any other change that belongs in the same undo. */

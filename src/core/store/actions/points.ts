@@ -7,7 +7,7 @@ import { flipSign } from '../../model/numbers';
 import type { InputMode } from '../../model/records';
 import { formatMetres, type Mm } from '../../model/units';
 import { countOf, inMetres, signed } from '../../model/words';
-import { cellSummoned, fieldLeft, handEmptied, type Cell } from '../hand';
+import { cellSummoned, fieldLeft, handEmptied, pointInserted, type Cell } from '../hand';
 import { indexOfRow, selectGround, selectRows, selectRun } from '../selectors';
 import { announced } from '../session';
 import type { Thunk } from '../state';
@@ -21,8 +21,16 @@ const editRow =
     if (index >= 0) dispatch(editRows(rows => change(rows, index), field && `${rowId}/${field}`));
   };
 
-export const typeInCell = ({ rowId, field }: Cell, text: string): Thunk =>
-  editRow(rowId, (rows, index) => rowEdits.changeRow(rows, index, { [field]: text }), field);
+export const typeInCell =
+  ({ rowId, field }: Cell, text: string): Thunk =>
+  (dispatch, getState) => {
+    const slides = field === 'chainage' && getState().hand.insertedId === rowId;
+    const change = (rows: Rows, index: number) => {
+      const typed = rowEdits.changeRow(rows, index, { [field]: text });
+      return slides ? rowEdits.keepOnLine(typed, index) : typed;
+    };
+    dispatch(editRow(rowId, change, field));
+  };
 
 export const leaveCell =
   ({ rowId, field }: Cell): Thunk =>
@@ -63,7 +71,14 @@ export const changeRowMode =
   (dispatch, getState) => {
     const index = indexOfRow(getState(), rowId);
     const before = selectGround(getState()).resolved[index];
-    dispatch(editRow(rowId, rows => rowEdits.changeMode(rows, index, mode)));
+    const changed = rowEdits.changeMode(selectRows(getState()), index, mode);
+    if (!changed)
+      return void dispatch(
+        announced('This value can be converted once its chainage and the points before it are right.'),
+      );
+    dispatch(editRows(() => changed));
+    if (before && changed[index].inputValue === '' && mode === 'ratio')
+      dispatch(announced('A flat length has no ratio.'));
     const after = selectGround(getState()).resolved[index];
     if (before && after && after.level !== before.level) {
       const change = signed(formatMetres(after.level - before.level));
@@ -78,6 +93,7 @@ export const insertPointAfter =
     if (selectRows(getState()).length >= LIMITS.points) return void dispatch(announced(TOO_MANY_POINTS));
     dispatch(editRow(rowId, rowEdits.insertRowAfter));
     dispatch(summonRow(indexOfRow(getState(), rowId) + 1, 'chainage'));
+    dispatch(pointInserted());
   };
 
 /** Goes to the blank row at the end, adding one if there is none. */

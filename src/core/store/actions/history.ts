@@ -1,0 +1,40 @@
+import { ActionCreators } from 'redux-undo';
+import { PARAMETER_NOUNS, understoodParameter, type ParameterName } from '../../ground/parameters';
+import { countOf, formatCount } from '../../model/words';
+import type { Draft } from '../draft';
+import { selectDraft } from '../selectors';
+import { announced } from '../session';
+import type { Thunk } from '../state';
+
+const NOTATIONS = { level: '$', grade: '$ %', ratio: '1 in $' };
+
+/** Null for a nudge, a removal or a layout, which the result screen shows by itself. */
+function describeInputChange(before: Draft, { run, rows }: Draft): string | null {
+  if (rows.length !== before.rows.length) return `The run now has ${countOf(rows.length, 'point')}.`;
+  const changed = rows.filter((row, index) => row !== before.rows[index]);
+  if (changed.length > 1) return `${countOf(changed.length, 'point')} changed.`;
+  if (changed.length === 1) {
+    const [{ chainage, inputMode, inputValue, corner }] = changed;
+    const value = NOTATIONS[inputMode].replace('$', () => inputValue || 'blank');
+    return `Point ${formatCount(rows.indexOf(changed[0]) + 1)} is now Ch ${chainage || 'blank'}, ${value}${corner ? ', a corner' : ''}.`;
+  }
+  const parameter = (Object.keys(PARAMETER_NOUNS) as ParameterName[]).find(name => run[name] !== before.run[name]);
+  if (parameter) return `The ${PARAMETER_NOUNS[parameter]} is now ${understoodParameter(run, parameter) || 'blank'}.`;
+  if (run.datumMode !== before.run.datumMode)
+    return `The datum is now the ${run.datumMode === 'ffl' ? 'FFL' : 'site’s'}.`;
+  if (run.closed !== before.run.closed) return `The run is now ${run.closed ? 'closed' : 'open'}.`;
+  return run.marks === before.run.marks ? null : 'The marked lengths changed.';
+}
+
+/** The history spans the screens, so a change to input that may be out of sight is announced. */
+const travel =
+  (way: 'undo' | 'redo'): Thunk =>
+  (dispatch, getState) => {
+    const before = selectDraft(getState());
+    dispatch(ActionCreators[way]());
+    const change = describeInputChange(before, selectDraft(getState()));
+    if (change) dispatch(announced(change));
+  };
+
+export const undo = (): Thunk => travel('undo');
+export const redo = (): Thunk => travel('redo');
