@@ -26,7 +26,7 @@ test('site engineer: a closed house on a slope, coursed to an FFL', async ({ app
     expect(Math.min(...[0, 8, 14, 22, 28].map(corner => Math.abs(chainage - corner)))).toBeGreaterThanOrEqual(0.6);
   }
   await app.tab('Checks');
-  await expect(app.part('check-cover')).toContainText('Pass');
+  await expect(app.part('check-1')).toContainText('Cover✓ Pass');
 
   await app.tap('Back');
   await app.tap('Back');

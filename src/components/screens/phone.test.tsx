@@ -57,7 +57,7 @@ test('a job goes from the points to the report', async () => {
   await press('Nudge up');
   expect(screen.getByRole('img', { name: /12 steps/ })).toBeOnTheScreen();
   for (const name of ['Dig', 'Courses', 'Marks', 'Checks']) fireEvent.press(screen.getByRole('tab', { name }));
-  expect(screen.getByTestId('check-cover')).toHaveTextContent(/Fail/);
+  expect(screen.getByTestId('check-1')).toHaveTextContent(/^CoverFail/);
 
   await press('Report');
   await waitFor(() => expect(WebView).toHaveBeenCalled());

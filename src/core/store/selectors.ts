@@ -1,7 +1,6 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { withEdits } from '../foundation/calculate';
 import { stepIndexAt } from '../foundation/lookup';
-import { usersMarks } from '../ground/marks';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
@@ -94,8 +93,6 @@ export const selectResult = derive(
   [state => selectOptimalResults(state)[selectLayoutKind(state)], selectEdits],
   (optimal, edits) => (optimal ? withEdits(optimal, edits) : null),
 );
-
-export const selectUsersMarks = derive([selectJob], job => (job ? usersMarks(job) : []));
 
 export const selectSelection = (state: State) => state.view.selection;
 

@@ -1,4 +1,4 @@
-import { memo, type ComponentType } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH } from '../../../config/theme';
 import { selectResult } from '../../../core/store/selectors';
@@ -7,20 +7,22 @@ import { Busy } from '../../ui/Message';
 import { Tabs } from '../../ui/Tabs';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
 import { useSolvingStatus } from '../shared/useSolvingStatus';
-import { ChecksPanel, WarningsPanel } from './ChecksPanel';
-import { CoursesPanel } from './CoursesPanel';
-import { DigPanel } from './DigPanel';
-import { MarksPanel } from './MarksPanel';
+import { checksTable } from './checksTable';
+import { coursesTable } from './coursesTable';
+import { digTable } from './digTable';
+import { marksTable } from './marksTable';
 import type { PanelProps } from './panel';
-import { StepsPanel } from './StepsPanel';
+import { stepsTable } from './stepsTable';
+import { Table, type TableKind } from './Table';
+import { WarningList } from './Warnings';
 
-const PANELS: { value: TabName; label: string; Panel: ComponentType<PanelProps> }[] = [
-  { value: 'steps', label: 'Steps', Panel: StepsPanel },
-  { value: 'dig', label: 'Dig', Panel: DigPanel },
-  { value: 'courses', label: 'Courses', Panel: CoursesPanel },
-  { value: 'marks', label: 'Marks', Panel: MarksPanel },
-  { value: 'checks', label: 'Checks', Panel: ChecksPanel },
-  { value: 'warnings', label: 'Warnings', Panel: WarningsPanel },
+const PANELS: { value: TabName; label: string; kind?: TableKind }[] = [
+  { value: 'steps', label: 'Steps', kind: stepsTable },
+  { value: 'dig', label: 'Dig', kind: digTable },
+  { value: 'courses', label: 'Courses', kind: coursesTable },
+  { value: 'marks', label: 'Marks', kind: marksTable },
+  { value: 'checks', label: 'Checks', kind: checksTable },
+  { value: 'warnings', label: 'Warnings' },
 ];
 
 const styles = StyleSheet.create({ panels: { flexGrow: 1, flexShrink: 20, flexBasis: 2 * TOUCH, overflow: 'hidden' } });
@@ -33,13 +35,19 @@ export const Panels = memo(function Panels(props: PanelProps) {
   const dispatch = useAppDispatch();
   const tab = useAppSelector(state => state.view.tab);
   const solved = useAppSelector(state => selectResult(state) !== null);
-  const { Panel } = PANELS.find(({ value }) => value === tab)!;
+  const { kind } = PANELS.find(({ value }) => value === tab)!;
   // The list of warnings is reached from their banner.
   const tabs = PANELS.filter(({ value }) => value !== 'warnings' || value === tab);
   return (
     <View style={styles.panels}>
       <Tabs tabs={tabs} value={tab} onChange={chosen => dispatch(tabChosen(chosen))} />
-      {solved ? <Panel {...props} /> : <Solving />}
+      {!solved ? (
+        <Solving />
+      ) : kind ? (
+        <Table key={tab} kind={kind} handlers={props} />
+      ) : (
+        <WarningList onGoTo={props.onGoTo} />
+      )}
     </View>
   );
 });

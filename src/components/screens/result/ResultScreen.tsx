@@ -20,7 +20,7 @@ import { Inspector } from './Inspector';
 import type { GoTo, PanelProps } from './panel';
 import { Panels, Solving } from './Panels';
 import { StaffSheet } from './StaffSheet';
-import { WarningBanner } from './WarningBanner';
+import { WarningBanner } from './Warnings';
 
 /** The chart's share of the height. A short screen needs more of it for the tables. */
 const CHART_SHARE = { tall: 0.36, short: 0.3 };

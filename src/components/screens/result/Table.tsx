@@ -1,13 +1,19 @@
-import type { ListRenderItem } from '@shopify/flash-list';
-import { range } from 'd3-array';
-import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
+import type { Result } from '../../../core/foundation/types';
+import type { Run } from '../../../core/model/records';
+import type { Mm } from '../../../core/model/units';
+import { selectResult, selectRun } from '../../../core/store/selectors';
+import type { State } from '../../../core/store/state';
 import { Touch } from '../../ui/Button';
-import { List, type ListRef } from '../../ui/List';
+import { Facts, type Fact } from '../../ui/Facts';
 import { Note, Text, type Tone } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
-import type { PanelProps, RowProps } from './panel';
+import { useAppSelector, useAppStore } from '../shared/hooks';
+import { useFromResult, useResult, type PanelProps } from './panel';
+import { Rows } from './Rows';
+import { staffFacts, useCollimation } from './staff';
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s, gap: 2, justifyContent: 'center' },
@@ -15,34 +21,7 @@ const styles = StyleSheet.create({
   aside: { marginLeft: 'auto' },
 });
 
-/** Rows off screen are redrawn with every edit too, so few are kept ready. */
-const DRAW_DISTANCE = 60;
-
-interface Props extends PanelProps {
-  count: number | undefined;
-  Row: ComponentType<RowProps>;
-  Head?: ComponentType<PanelProps>;
-  /** A row to keep in view. */
-  shown?: number;
-}
-
-/** Each row reads its own figures, so the list is redrawn only when its length changes. */
-export const Table = memo(function Table({ count = 0, Row, Head, shown = -1, onGoTo, onMark, onSetUp }: Props) {
-  const list = useRef<ListRef<number>>(null);
-  const handlers = useMemo(() => ({ onGoTo, onMark, onSetUp }), [onGoTo, onMark, onSetUp]);
-  const indices = useMemo(() => range(count), [count]);
-  const renderRow = useCallback<ListRenderItem<number>>(
-    ({ item }) => <Row index={item} {...handlers} />,
-    [Row, handlers],
-  );
-  const head = useMemo(() => Head && <Head {...handlers} />, [Head, handlers]);
-  useEffect(() => {
-    if (shown >= 0) void list.current?.scrollToIndex({ index: shown });
-  }, [shown]);
-  return (
-    <List ref={list} data={indices} renderItem={renderRow} drawDistance={DRAW_DISTANCE} ListHeaderComponent={head} />
-  );
-});
+const FACT_WIDTH = 66;
 
 interface TitleProps {
   /** Small words before the title. */
@@ -51,6 +30,24 @@ interface TitleProps {
   /** Stands opposite the title. */
   aside?: string;
   asideTone?: Tone;
+}
+
+interface Entry extends TitleProps {
+  facts?: Fact[];
+  /** Named levels, which are shown as staff readings once the level is set up. */
+  staff?: [name: string, level: Mm][];
+  text?: string;
+  note?: string;
+}
+
+/** What one of the result's tables says, and what a tap on a row does. */
+export interface TableKind {
+  name: string;
+  Head?: ComponentType<PanelProps>;
+  count(result: Result): number;
+  entry(result: Result, index: number, selected: boolean): Entry;
+  open(result: Result, index: number, handlers: PanelProps, run: Run): void;
+  selectSelected?(state: State): number;
 }
 
 const Title = memo(function Title({ lead, title, aside, asideTone }: TitleProps) {
@@ -69,27 +66,55 @@ const Title = memo(function Title({ lead, title, aside, asideTone }: TitleProps)
   );
 });
 
-interface EntryProps extends TitleProps {
-  note?: string;
-  selected?: boolean;
-  testID: string;
-  onPress(): void;
-  children?: ReactNode;
+interface RowProps {
+  kind: TableKind;
+  index: number;
 }
 
-export function Entry({ note, selected, testID, onPress, children, ...title }: EntryProps) {
+function Figures({ kind, index, selected }: RowProps & { selected: boolean }) {
+  const result = useResult();
+  const collimation = useCollimation();
+  if (!result || index >= kind.count(result)) return null;
+  const { facts, staff, text, note, ...title } = kind.entry(result, index, selected);
+  return (
+    <>
+      <Title {...title} />
+      {facts && <Facts facts={facts} width={FACT_WIDTH} />}
+      {staff && collimation !== null && <Facts facts={staffFacts(collimation, staff)} width={2 * FACT_WIDTH} />}
+      {text ? <Text type="note">{text}</Text> : null}
+      {note ? <Note>{note}</Note> : null}
+    </>
+  );
+}
+
+function Row({ kind, index, handlers }: RowProps & { handlers: PanelProps }) {
   const rules = useRules();
+  const store = useAppStore();
+  const selected = useAppSelector(state => kind.selectSelected && kind.selectSelected(state) === index);
+  const open = () => {
+    const result = selectResult(store.getState());
+    if (result && index < kind.count(result)) kind.open(result, index, handlers, selectRun(store.getState()));
+  };
   return (
     <Touch
-      testID={testID}
-      onPress={onPress}
+      testID={`${kind.name}-${index + 1}`}
       aria-pressed={selected}
       accessibilityState={{ selected }}
+      onPress={open}
       style={[styles.row, rules.above, selected && rules.selected]}
     >
-      <Title {...title} />
-      {children}
-      {note ? <Note>{note}</Note> : null}
+      <Figures kind={kind} index={index} selected={selected === true} />
     </Touch>
   );
+}
+
+export function Table({ kind, handlers }: { kind: TableKind; handlers: PanelProps }) {
+  const count = useFromResult(kind.count) ?? 0;
+  const shown = useAppSelector(state => kind.selectSelected?.(state));
+  const renderRow = useCallback(
+    (index: number) => <Row kind={kind} index={index} handlers={handlers} />,
+    [kind, handlers],
+  );
+  const head = useMemo(() => kind.Head && <kind.Head {...handlers} />, [kind, handlers]);
+  return <Rows count={count} renderRow={renderRow} head={head} shown={shown} />;
 }

@@ -17,10 +17,6 @@ export interface PanelProps {
   onSetUp(): void;
 }
 
-export interface RowProps extends PanelProps {
-  index: number;
-}
-
 export const useResult = (): Result | null => useAppSelector(selectResult);
 
 /** A few values from the current result. Undefined while there is none. */

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import { countOf, formatCount } from '../../../core/model/words';
@@ -5,8 +6,11 @@ import { applyRemedy, forgetStaleRemovals } from '../../../core/store/actions/la
 import { tabChosen } from '../../../core/store/view';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { Text } from '../../ui/Text';
+import { box } from '../../ui/theme';
 import { useAppDispatch } from '../shared/hooks';
 import { useFromResult, type GoTo } from './panel';
+import { Rows } from './Rows';
 
 const styles = StyleSheet.create({ remedy: { maxWidth: 108, paddingHorizontal: SPACE.xs } });
 
@@ -18,7 +22,7 @@ interface Props {
   others?: number;
 }
 
-export function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
+function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
   const dispatch = useAppDispatch();
   const warning = useFromResult(({ warnings }) => warnings[index]);
   if (!warning) return null;
@@ -54,4 +58,10 @@ export function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
 export function WarningBanner({ slim, onGoTo }: { slim?: boolean; onGoTo: GoTo }) {
   const others = useFromResult(({ warnings }) => warnings.length - 1);
   return <WarningLine index={0} onGoTo={onGoTo} lines={slim ? 2 : 4} others={slim ? 0 : others} />;
+}
+
+export function WarningList({ onGoTo }: { onGoTo: GoTo }) {
+  const count = useFromResult(({ warnings }) => warnings.length);
+  const renderRow = useCallback((index: number) => <WarningLine index={index} onGoTo={onGoTo} />, [onGoTo]);
+  return count ? <Rows count={count} renderRow={renderRow} /> : <Text style={box.padded}>No warnings.</Text>;
 }

@@ -6,39 +6,11 @@ import { formatMetres } from '../../../core/model/units';
 import { inMetres } from '../../../core/model/words';
 import { editRun } from '../../../core/store/actions/edit';
 import { Button } from '../../ui/Button';
-import { Facts } from '../../ui/Facts';
 import { Note } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppDispatch } from '../shared/hooks';
-import { useFromResult, useResult, type PanelProps, type RowProps } from './panel';
-import { staffFacts, useCollimation } from './staff';
-import { Entry, Table } from './Table';
-
-function CourseRow({ index, onGoTo }: RowProps) {
-  const collimation = useCollimation();
-  const row = useFromResult(result => {
-    const top = result.tops[index];
-    return top && { ...courseRow(result, index), top: top.level, middle: Math.round((top.from + top.to) / 2) };
-  });
-  if (!row) return null;
-  return (
-    <Entry
-      testID={`course-${index + 1}`}
-      title={`Ch ${row.from} to ${row.to}`}
-      aside={row.blockwork}
-      note={row.corners}
-      onPress={() => onGoTo(row.middle)}
-    >
-      <Facts
-        facts={[
-          { name: 'Top of concrete', value: row.level },
-          { name: `Courses ${row.side}`, value: row.courses },
-          ...staffFacts(collimation, [['concrete', row.top]]),
-        ]}
-      />
-    </Entry>
-  );
-}
+import { useResult } from './panel';
+import type { TableKind } from './Table';
 
 function Head() {
   const dispatch = useAppDispatch();
@@ -67,6 +39,22 @@ function Head() {
   );
 }
 
-export const CoursesPanel = (props: PanelProps) => (
-  <Table {...props} count={useFromResult(({ tops }) => tops.length)} Row={CourseRow} Head={Head} />
-);
+export const coursesTable: TableKind = {
+  name: 'course',
+  Head,
+  count: ({ tops }) => tops.length,
+  open: ({ tops }, index, { onGoTo }) => onGoTo(Math.round((tops[index].from + tops[index].to) / 2)),
+  entry(result, index) {
+    const row = courseRow(result, index);
+    return {
+      title: `Ch ${row.from} to ${row.to}`,
+      aside: row.blockwork,
+      facts: [
+        { name: 'Top of concrete', value: row.level },
+        { name: `Courses ${row.side}`, value: row.courses },
+      ],
+      staff: [['concrete', result.tops[index].level]],
+      note: row.corners,
+    };
+  },
+};

@@ -1,0 +1,32 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import { range } from 'd3-array';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { List, type ListRef } from '../../ui/List';
+
+/** Rows off screen are redrawn with every edit too, so few are kept ready. */
+const DRAW_DISTANCE = 60;
+
+interface Props {
+  count: number;
+  renderRow(index: number): ReactElement;
+  head?: ReactElement;
+  /** A row to keep in view. */
+  shown?: number;
+}
+
+const Numbered = memo(function Numbered({ count, renderRow, head, shown = -1 }: Props) {
+  const list = useRef<ListRef<number>>(null);
+  const indices = useMemo(() => range(count), [count]);
+  const renderItem = useCallback<ListRenderItem<number>>(({ item }) => renderRow(item), [renderRow]);
+  useEffect(() => {
+    if (shown >= 0) void list.current?.scrollToIndex({ index: shown });
+  }, [shown]);
+  return (
+    <List ref={list} data={indices} renderItem={renderItem} drawDistance={DRAW_DISTANCE} ListHeaderComponent={head} />
+  );
+});
+
+/** Virtualised rows that each read their own figures at once, so the list itself can catch up a frame later. */
+export const Rows = ({ count, shown, ...props }: Props) => (
+  <Numbered {...props} count={useDeferredValue(count)} shown={useDeferredValue(shown)} />
+);
