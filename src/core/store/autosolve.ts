@@ -12,7 +12,7 @@ import type { State } from './state';
 /** Up to this many points, the first slice runs with the keystroke, so that the chart is redrawn once and whole. */
 const SHORT_RUN = 200;
 /** Work that the next keystroke would throw away waits this long (ms). */
-const TYPING_PAUSE = 200;
+const TYPING_PAUSE = 300;
 
 /** Gives a function to call after each change. It solves the chosen layout, then the others, until the input changes. */
 export function createAutosolver(dispatch: Dispatch, getState: () => State): () => void {
