@@ -19,7 +19,7 @@ export class App {
   chooseMode = (point, name) => this.part(`point-${point}`).getByRole('radio', { name }).click();
 
   async actOnPoint(point, action) {
-    await this.tap(new RegExp(`^Point ${point}\\b.*insert, corner or delete`));
+    await this.tap(new RegExp(`^Point ${point}[, ] ?(corner|[-\\d—])`));
     await this.tap(action);
   }
 

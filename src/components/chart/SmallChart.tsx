@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { drawAxes, plotWithin } from '../../core/drawing/axes';
 import type { Size } from '../../core/drawing/camera';
@@ -36,11 +36,11 @@ function Drawing({ points, result, marked, size }: Props & { size: Size }) {
 }
 
 /** The whole profile, always fitted, with no gestures. */
-export function SmallChart({ style, ...props }: Props & { style: StyleProp<ViewStyle> }) {
+export const SmallChart = memo(function SmallChart({ style, ...props }: Props & { style: StyleProp<ViewStyle> }) {
   const [size, onLayout] = useSize();
   return (
     <View accessible role="img" aria-label={describeProfile(props)} onLayout={onLayout} style={style}>
       {size && <Drawing {...props} size={size} />}
     </View>
   );
-}
+});

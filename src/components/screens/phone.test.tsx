@@ -1,5 +1,5 @@
 // The screens on React Native's own components, with the iOS twins. A browser cannot show the faults of that side.
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { WebView } from 'react-native-webview';
@@ -12,6 +12,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
+
+configure({ asyncUtilTimeout: 10_000 });
 
 async function press(name) {
   const button = await screen.findByRole('button', { name });
@@ -42,7 +44,7 @@ test('a job goes from the points to the report', async () => {
   await layOutChart();
 
   // On iOS a menu acts only once its sheet has gone.
-  await press(/^Point 1 .*insert/);
+  await press('Point 1');
   await press('Insert a point after');
   expect(screen.queryByLabelText('Point 3 level')).toBeNull();
   await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());

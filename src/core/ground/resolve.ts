@@ -39,17 +39,10 @@ export function readRow(row: GroundRow): RowReading {
 
 const isPoint = (outcome: Point | RowRefusals): outcome is Point => 'level' in outcome;
 
-let lastRead = { rows: [] as readonly GroundRow[], readings: [] as RowReading[] };
+/** A keystroke changes one row of up to 20,000, so each call takes over what it can from the last. */
+let last = { rows: [] as readonly GroundRow[], readings: [] as RowReading[], resolved: [] as (Point | null)[] };
 
-/** A row that has kept its place since the last call needs no look-up, which halves the cost of a keystroke. */
-function readRows(rows: readonly GroundRow[]): RowReading[] {
-  const last = lastRead;
-  lastRead = {
-    rows,
-    readings: rows.map((row, index) => (row === last.rows[index] ? last.readings[index] : readRow(row))),
-  };
-  return lastRead.readings;
-}
+const isSame = (a: Point, b: Point | null | undefined): b is Point => a.level === b?.level && a.chainage === b.chainage;
 
 /** Turns typed rows into the ground profile. A wholly blank row is passed over. */
 export function resolveGround(rows: readonly GroundRow[]): Ground {
@@ -58,16 +51,18 @@ export function resolveGround(rows: readonly GroundRow[]): Ground {
   }
   const traverse = new Traverse();
   const refusals = new Map<number, RowRefusals>();
-  const points: Point[] = [];
-  const resolved = readRows(rows).map((reading, index) => {
-    const outcome = reading.blank ? null : traverse.advance(reading);
-    if (outcome && isPoint(outcome)) {
-      points.push(outcome);
-      return outcome;
-    }
-    if (outcome) refusals.set(index, outcome);
-    return null;
-  });
+  const readings = new Array<RowReading>(rows.length);
+  const resolved = new Array<Point | null>(rows.length).fill(null);
+  for (let index = 0; index < rows.length; index++) {
+    readings[index] = rows[index] === last.rows[index] ? last.readings[index] : readRow(rows[index]);
+    const outcome = readings[index].blank ? null : traverse.advance(readings[index]);
+    if (outcome === null) continue;
+    if (!isPoint(outcome)) refusals.set(index, outcome);
+    else resolved[index] = isSame(outcome, last.resolved[index]) ? last.resolved[index] : outcome;
+  }
+  last = { rows, readings, resolved };
+
+  const points = resolved.includes(null) ? resolved.filter(point => point !== null) : (resolved as Point[]);
   if (refusals.size === 0 && points.length < 2) {
     const firstBlank = resolved.indexOf(null);
     refusals.set(firstBlank < 0 ? 0 : firstBlank, { chainage: TOO_FEW_POINTS });

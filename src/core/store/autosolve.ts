@@ -10,7 +10,7 @@ import { layoutSolved, solvingBegan, solvingFailed, solvingProgressed } from './
 import type { State } from './state';
 
 /** Up to this many points, the first slice runs with the keystroke, so that the chart is redrawn once and whole. */
-const SHORT_RUN = 200;
+export const SHORT_RUN = 200;
 /** Work that the next keystroke would throw away waits this long (ms). */
 const TYPING_PAUSE = 300;
 

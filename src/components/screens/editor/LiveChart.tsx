@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../config/theme';
 import type { Profile } from '../../../core/drawing/profile';
+import { SHORT_RUN } from '../../../core/store/autosolve';
 import { indexOfRow, selectGround, selectProblem, selectResult } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { SmallChart } from '../../chart/SmallChart';
@@ -16,7 +17,7 @@ const LEAST_HEIGHT = 76;
 
 const useStyles = themed(palette => ({
   frame: { justifyContent: 'center', paddingTop: SPACE.xs, paddingRight: SPACE.s },
-  stale: { opacity: 0.3 },
+  stale: { flex: 1, opacity: 0.3 },
   tag: {
     position: 'absolute',
     top: SPACE.s,
@@ -42,6 +43,10 @@ export function LiveChart() {
   const shown = points && (!stale || !good) ? { points, result } : good;
   if (shown && (shown.points !== good?.points || shown.result !== good.result)) setGood(shown);
 
+  // On a long run one point is less than a pixel, so the field is drawn first and the chart a frame later.
+  const isLong = (shown?.points.length ?? 0) > SHORT_RUN;
+  const later = { shown: useDeferredValue(isLong ? good : null), marked: useDeferredValue(isLong ? marked : null) };
+
   const screenHeight = useWindowDimensions().height;
   if (useIsCramped()) return null;
   const status = stale ? 'Out of date' : solving;
@@ -49,7 +54,10 @@ export function LiveChart() {
     <View style={[styles.frame, rules.below, { height: Math.max(LEAST_HEIGHT, screenHeight * SHARE_OF_SCREEN) }]}>
       {shown ? (
         <>
-          <SmallChart {...shown} marked={marked} style={[box.fill, stale && styles.stale]} />
+          <SmallChart
+            {...(isLong && later.shown ? { ...later.shown, marked: later.marked } : { ...shown, marked })}
+            style={stale ? styles.stale : box.fill}
+          />
           {status && (
             <Note testID="chart-status" style={styles.tag}>
               {status}

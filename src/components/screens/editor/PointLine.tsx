@@ -1,0 +1,90 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import type { RowField } from '../../../core/ground/resolve';
+import type { InputMode } from '../../../core/model/records';
+import { leaveCell, moveToNextCell, typeInCell } from '../../../core/store/actions/points';
+import { cellEntered, type Cell } from '../../../core/store/hand';
+import { indexOfRow, selectGround, selectRows } from '../../../core/store/selectors';
+import type { State } from '../../../core/store/state';
+import { Input, useFieldState } from '../../ui/Field';
+import { ErrorText } from '../../ui/Text';
+import { box } from '../../ui/theme';
+import { useAppDispatch, useAppSelector } from '../shared/hooks';
+
+/** The two columns of a point's row. */
+export const columns = StyleSheet.create({ left: { flex: 5 }, right: { flex: 7 } });
+
+const AFFIXES = { chainage: { before: 'Ch' }, level: { unit: 'm' }, grade: { unit: '%' }, ratio: { before: '1 in' } };
+/** In characters at the usual text size. A longer value needs the whole of its field. */
+const ROOM_FOR_AFFIX = 7.9;
+
+function selectCell(state: State, { rowId, field }: Cell) {
+  const index = indexOfRow(state, rowId);
+  const refusal = selectGround(state).refusals.get(index)?.[field];
+  const { cell, summoned } = state.hand;
+  const inHand = cell?.rowId === rowId;
+  return {
+    // The list hears of a deletion one render after its rows do.
+    text: selectRows(state)[index]?.[field] ?? '',
+    // Moving between the controls of one row is not yet leaving it.
+    refusal: inHand && refusal?.unfinished ? undefined : refusal,
+    summons: inHand && summoned && cell.field === field ? cell : null,
+  };
+}
+
+interface Props {
+  rowId: string;
+  name: string;
+  holds: InputMode | 'chainage';
+  /** What stands in the other column. */
+  beside: ReactNode;
+  sign?: ReactNode;
+}
+
+/** One of a point's two lines: a field, what stands beside it, and its error under both. */
+export function PointLine({ rowId, name, holds, beside, sign }: Props) {
+  const dispatch = useAppDispatch();
+  const field: RowField = holds === 'chainage' ? holds : 'inputValue';
+  const cell = { rowId, field };
+  const { text, refusal, summons } = useAppSelector(state => selectCell(state, cell), shallowEqual);
+  const state = useFieldState(text, refusal);
+  const ref = useRef<TextInput>(null);
+  useEffect(() => {
+    if (summons) ref.current?.focus();
+  }, [summons]);
+
+  const isLong = text.length * useWindowDimensions().fontScale > ROOM_FOR_AFFIX;
+  const hasOwnAffix = /[%a-z:]/i.test(text);
+  const input = (
+    <Input
+      ref={ref}
+      numeric
+      label={`${name} ${holds}`}
+      value={text}
+      state={state}
+      {...(isLong || hasOwnAffix ? null : AFFIXES[holds])}
+      // On iOS a return key would add a second toolbar above the number pad, and the footer has Next.
+      returnKeyType={Platform.OS === 'ios' ? undefined : 'next'}
+      blurOnSubmit={false}
+      onChangeText={typed => dispatch(typeInCell(cell, typed))}
+      onEnter={() => dispatch(cellEntered(cell))}
+      onLeave={() => dispatch(leaveCell(cell))}
+      onSubmitEditing={() => dispatch(moveToNextCell())}
+      style={box.fill}
+    />
+  );
+  return (
+    <>
+      <View style={box.row}>
+        {field === 'inputValue' && beside}
+        <View style={[box.row, field === 'chainage' ? columns.left : columns.right]}>
+          {sign}
+          {input}
+        </View>
+        {field === 'chainage' && beside}
+      </View>
+      <ErrorText>{state.error}</ErrorText>
+    </>
+  );
+}
