@@ -52,7 +52,6 @@ export const PALETTES = { light, dark };
 export const FONTS = { regular: 'IBMPlexSans-Regular', strong: 'IBMPlexSans-SemiBold' } as const;
 
 export const TYPE = {
-  figure: { fontFamily: FONTS.strong, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: FONTS.strong, fontSize: 20, lineHeight: 26 },
   strong: { fontFamily: FONTS.strong, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },

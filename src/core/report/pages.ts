@@ -34,16 +34,18 @@ export function linesOf(text: string, width: number): number {
 }
 
 export class Pages {
-  private pages: string[][] = [[]];
+  private finished: string[] = [];
+  private parts: string[] = [];
   private room = BODY.height;
 
   private turn(): void {
-    this.pages.push([]);
+    this.finished.push(this.parts.join(''));
+    this.parts = [];
     this.room = BODY.height;
   }
 
   private put(html: string, height: number): void {
-    this.pages[this.pages.length - 1].push(html);
+    this.parts.push(html);
     this.room -= height;
   }
 
@@ -73,8 +75,10 @@ export class Pages {
     const heightOf = (cells: string[], all = false) =>
       ROW_PADDING +
       LINE * Math.max(...cells.map((cell, at) => (all || columns[at].words ? linesOf(cell, widths[at] - 14) : 1)));
+    // The longest reports have 250,000 rows, so the optional end tags and the usual height are left out.
     const row = (tag: string, cells: string[], height: number) =>
-      `<tr style="height:${height}px">${cells.map((cell, at) => `<${tag}${columns[at].words ? ' class="words"' : ''}>${escape(cell)}</${tag}>`).join('')}</tr>`;
+      (height > LINE + ROW_PADDING ? `<tr style="height:${height}px">` : '<tr>') +
+      cells.map((cell, at) => `<${tag}${columns[at].words ? ' class=words' : ''}>${escape(cell)}`).join('');
     const titles = columns.map(column => column.title);
     const headHeight = heightOf(titles, true);
     const head = `${widths.map(width => `<col style="width:${width}px">`).join('')}<thead>${row('th', titles, headHeight)}</thead>`;
@@ -96,9 +100,10 @@ export class Pages {
   }
 
   html(title: string): string {
-    const body = this.pages.map(
-      (parts, index) =>
-        `<section>${parts.join('')}<footer><span>${escape(title)}</span><span>Page ${index + 1} of ${this.pages.length}</span></footer></section>`,
+    this.turn();
+    const body = this.finished.map(
+      (page, index) =>
+        `<section>${page}<footer><span>${escape(title)}</span><span>Page ${index + 1} of ${this.finished.length}</span></footer></section>`,
     );
     return (
       '<!doctype html><html lang="en-GB"><head><meta charset="utf-8">' +
@@ -126,6 +131,7 @@ p { padding-top: 8px; overflow-wrap: anywhere }
 svg { display: block }
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
 th, td { padding: 0 4px; text-align: right; border-bottom: 1px solid ${rule} }
+tr { height: ${LINE + ROW_PADDING}px }
 td { white-space: nowrap }
 th { vertical-align: bottom; border-color: ${ink} }
 .words { padding-left: 10px; text-align: left; white-space: normal; overflow-wrap: anywhere }

@@ -57,7 +57,7 @@ function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
 /** The worst warning, and a count of the rest. */
 export function WarningBanner({ slim, onGoTo }: { slim?: boolean; onGoTo: GoTo }) {
   const others = useFromResult(({ warnings }) => warnings.length - 1);
-  return <WarningLine index={0} onGoTo={onGoTo} lines={slim ? 2 : 4} others={slim ? 0 : others} />;
+  return <WarningLine index={0} onGoTo={onGoTo} lines={slim ? 2 : undefined} others={slim ? 0 : others} />;
 }
 
 export function WarningList({ onGoTo }: { onGoTo: GoTo }) {
