@@ -1,4 +1,4 @@
-import { calculateSlope, expect, settle, test } from './fixtures';
+import { calculateSlope, expect, settle, survey, test } from './fixtures';
 
 test('the worked example does not use up the free project', async ({ app }) => {
   await app.tap('See a worked example');
@@ -64,6 +64,16 @@ test('runs are renamed, duplicated, totalled and deleted', async ({ app }) => {
   await app.tap('Delete run');
   await app.tap('Delete');
   await expect(app.part('total')).toContainText('Length10.000 m');
+});
+
+test('a run keeps its place while the total is calculated', async ({ app }) => {
+  await app.startRun();
+  await app.importSurvey(survey(8000));
+  await app.tap('Back');
+  const run = app.button(/^Run 1/);
+  const before = await run.boundingBox();
+  await expect(app.part('total')).toContainText('From 1 run');
+  expect(await run.boundingBox()).toEqual(before);
 });
 
 test('defaults reach new runs, and leave existing ones alone', async ({ app, page }) => {

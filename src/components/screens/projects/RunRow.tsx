@@ -6,7 +6,6 @@ import { countOf, formatCount, inMetres } from '../../../core/model/words';
 import { totalOf } from '../../../core/store/actions/summaries';
 import { IconButton, Touch } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
-import { Busy } from '../../ui/Message';
 import { Heading, Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useVisibleSelector } from '../shared/hooks';
@@ -39,6 +38,7 @@ export const RunRow = memo(function RunRow({ run, onOpen, onMenu }: Props) {
   );
 });
 
+/** It is the same height while it waits, so that no run moves from under a thumb. */
 export function ProjectTotal({ runs }: { runs: readonly Run[] }) {
   const summaries = useVisibleSelector(state => state.library.summaries);
   const rules = useRules();
@@ -52,13 +52,13 @@ export function ProjectTotal({ runs }: { runs: readonly Run[] }) {
   return (
     <View testID="total" style={[box.padded, rules.panel, rules.below]}>
       <Heading>Project total</Heading>
+      <Facts facts={total.pending > 0 ? facts.map(({ name }) => ({ name, value: '…' })) : facts} width={130} />
       {total.pending > 0 ? (
-        <Busy text={`${countOf(total.pending, 'run')} still to calculate`} />
-      ) : (
-        <Facts facts={facts} width={130} />
-      )}
-      {total.leftOut > 0 && (
+        <Note>{countOf(total.pending, 'run')} still to calculate.</Note>
+      ) : total.leftOut > 0 ? (
         <Note tone="danger">Leaves out {countOf(total.leftOut, 'run')} that cannot be calculated.</Note>
+      ) : (
+        <Note>From {countOf(runs.length, 'run')}.</Note>
       )}
     </View>
   );
