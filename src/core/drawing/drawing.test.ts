@@ -4,6 +4,7 @@ import { anyJob, jobOn } from '../foundation/testing/jobs';
 import { finish } from '../model/task';
 import { drawAxes } from './axes';
 import { chainageAt, panBy, spanInView, transformBetween, xOf, yOf, zoomAbout } from './camera';
+import { Trace } from './paths';
 import { MARGINS, stageOf } from './profile';
 import { drawSection } from './section';
 import { LABEL_SIZE, textWidth } from './shapes';
@@ -66,6 +67,20 @@ test('at any zoom, labels never collide and every figure is a number', () =>
     ),
     { seed: 6, numRuns: 150 },
   ));
+
+test('a slot narrower than a pixel leaves the levels on both sides of it level', () => {
+  const trace = new Trace();
+  for (const [x, y] of [
+    [0, 10],
+    [20.2, 10],
+    [20.2, 30],
+    [20.4, 30],
+    [20.4, 10],
+    [40, 10],
+  ])
+    trace.add(x, y);
+  expect(trace.end()).toEqual(['0 10', '20.2 10', '20.2 30', '20.2 10', '40 10']);
+});
 
 test('a long run is drawn at the cost of its pixels, and keeps a narrow ditch', () => {
   const points = Array.from({ length: 20_000 }, (_, index) => ({

@@ -14,40 +14,38 @@ export const dot = (x: number, y: number, radius: number): string =>
 export const pointer = (x: number, y: number, length: number): string =>
   `${line(x, y, x + length * 0.55, y + length)}L${xy(x - length * 0.55, y + length)}Z`;
 
-/** A line from left to right. Of the vertices in one column of pixels it keeps only the highest and the lowest. */
+/** A line from left to right. In each column of pixels it keeps only the first, highest, lowest and last heights. */
 export class Trace {
   private vertices: string[] = [];
   private column = NaN;
-  private highX = 0;
-  private highY = 0;
-  private lowX = 0;
-  private lowY = 0;
-  private highIsLast = false;
+  private x = 0;
+  private first = 0;
+  private high = 0;
+  private low = 0;
+  private last = 0;
 
   add(x: number, y: number): void {
     const column = Math.floor(x);
     if (column !== this.column) {
       this.closeColumn();
       this.column = column;
-      this.highX = this.lowX = x;
-      this.highY = this.lowY = y;
-    } else if (y < this.highY) {
-      this.highX = x;
-      this.highY = y;
-      this.highIsLast = true;
-    } else if (y > this.lowY) {
-      this.lowX = x;
-      this.lowY = y;
-      this.highIsLast = false;
+      this.x = x;
+      this.first = this.high = this.low = y;
     }
+    if (y < this.high) this.high = y;
+    if (y > this.low) this.low = y;
+    this.last = y;
   }
 
   private closeColumn(): void {
     if (Number.isNaN(this.column)) return;
-    const high = xy(this.highX, this.highY);
-    if (this.lowY - this.highY < 0.25) this.vertices.push(high);
-    else if (this.highIsLast) this.vertices.push(xy(this.lowX, this.lowY), high);
-    else this.vertices.push(high, xy(this.lowX, this.lowY));
+    const { x, first, high, low, last } = this;
+    let drawn = Infinity;
+    for (const y of last > first ? [first, high, low, last] : [first, low, high, last]) {
+      if (Math.abs(y - drawn) < 0.25) continue;
+      this.vertices.push(xy(x, y));
+      drawn = y;
+    }
   }
 
   end(): string[] {
