@@ -16,6 +16,7 @@ import type { Routes } from './routes';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { UpgradeSheet } from './settings/UpgradeSheet';
 import { useAppDispatch, useAppSelector } from './shared/hooks';
+import { StillWhenCovered } from './shared/StillWhenCovered';
 import { ImportScreen } from './survey/ImportScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -49,7 +50,10 @@ export function Navigator() {
 
   return (
     <NavigationContainer theme={theme} documentTitle={TITLE} onStateChange={flush}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <StillWhenCovered>{children}</StillWhenCovered>}
+      >
         <Stack.Screen name="Projects" component={ProjectListScreen} />
         <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
         <Stack.Screen name="Project" component={ProjectScreen} />

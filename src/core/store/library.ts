@@ -1,5 +1,5 @@
 // The user's projects as they stand in memory. Storage follows, through the outbox.
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Project, Report, Run } from '../model/records';
 import type { CubicMetres, Mm } from '../model/units';
 
@@ -47,13 +47,16 @@ export const library = createSlice({
       state.reports[payload.id] ??= payload.reports;
     },
     runChanged(state, { payload: run }: PayloadAction<Run>) {
-      const runs = state.runs[run.projectId]!;
-      const index = runs.findIndex(({ id }) => id === run.id);
-      runs[index < 0 ? runs.length : index] = run;
+      // It runs with every keystroke, and searching a draft would wrap each run and project that it passed.
+      const { runs, projects } = original(state)!;
+      const siblings = runs[run.projectId]!;
+      const index = siblings.findIndex(({ id }) => id === run.id);
+      state.runs[run.projectId]![index < 0 ? siblings.length : index] = run;
       delete state.summaries[run.id];
-      const project = state.projects.find(({ id }) => id === run.projectId)!;
-      project.updatedAt = run.updatedAt;
-      if (project !== state.projects[0]) state.projects = toTop(state.projects, project);
+      state.projects = toTop(projects, {
+        ...projects.find(({ id }) => id === run.projectId)!,
+        updatedAt: run.updatedAt,
+      });
     },
     runRemoved(state, { payload: { id, projectId } }: PayloadAction<Run>) {
       state.runs[projectId] = state.runs[projectId]?.filter(run => run.id !== id);

@@ -66,6 +66,19 @@ test('a nudge and a removal never solve again, and another layout clears the rem
   expect(getState().solved).toBe(solved);
 });
 
+test('listeners hear of an edit once, with its result, and of later work as it is done', async () => {
+  const { dispatch, getState, subscribe } = await startApp();
+  const heard = [];
+  subscribe(() => heard.push(Object.keys(getState().solved.results)));
+  dispatch(importPoints(SLOPE, 'replace'));
+  expect(heard).toEqual([['follow']]);
+  await jest.runAllTimersAsync();
+  expect(heard.slice(1)).toEqual([
+    ['follow', 'fewer'],
+    ['follow', 'fewer', 'block'],
+  ]);
+});
+
 test('a long calculation is dropped when the input changes', async () => {
   const { dispatch, getState, subscribe } = await startApp();
   const seen = new Set();

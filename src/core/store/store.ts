@@ -4,6 +4,7 @@ import type { Services } from '../services';
 import { createAutosolver } from './autosolve';
 import { draftOpened } from './draft';
 import { library } from './library';
+import { notifyOnce } from './notifyOnce';
 import { Saver } from './saver';
 import { isKept } from './selectors';
 import { premiumChecked, savingSettled, settingsChanged } from './session';
@@ -40,6 +41,7 @@ function createStore(services: Services) {
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
         followDraft(saver),
       ),
+    enhancers: defaults => defaults({ autoBatch: false }).prepend(notifyOnce),
   });
   return store;
 }

@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { ChainageSheet } from '../shared/ChainageSheet';
-import { useAppDispatch, useAppSelector, useAppStore, useVisibleSelector } from '../shared/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../shared/hooks';
 import { MarkSheet } from '../shared/MarkSheet';
 import { Header, Screen } from '../shared/Screen';
 import { useRunHeading } from '../shared/useRunHeading';
@@ -29,18 +29,8 @@ function EditorHeader({ onJump }: { onJump(): void }) {
   return (
     <Header {...useRunHeading()}>
       {isLong && <IconButton icon="search" label="Jump to a chainage" onPress={onJump} />}
-      <IconButton
-        icon="undo"
-        label="Undo"
-        disabled={!useVisibleSelector(selectCanUndo)}
-        onPress={() => dispatch(undo())}
-      />
-      <IconButton
-        icon="redo"
-        label="Redo"
-        disabled={!useVisibleSelector(selectCanRedo)}
-        onPress={() => dispatch(redo())}
-      />
+      <IconButton icon="undo" label="Undo" disabled={!useAppSelector(selectCanUndo)} onPress={() => dispatch(undo())} />
+      <IconButton icon="redo" label="Redo" disabled={!useAppSelector(selectCanRedo)} onPress={() => dispatch(redo())} />
     </Header>
   );
 }

@@ -8,7 +8,7 @@ import type { State } from '../../../core/store/state';
 import { SmallChart } from '../../chart/SmallChart';
 import { Note } from '../../ui/Text';
 import { box, themed, useRules } from '../../ui/theme';
-import { useVisibleSelector } from '../shared/hooks';
+import { useAppSelector } from '../shared/hooks';
 import { useIsCramped } from '../shared/keyboard';
 import { useSolvingStatus } from '../shared/useSolvingStatus';
 
@@ -34,10 +34,10 @@ const selectPointInHand = (state: State) => selectGround(state).resolved[indexOf
 export function LiveChart() {
   const styles = useStyles();
   const rules = useRules();
-  const stale = useVisibleSelector(state => selectProblem(state) !== null);
-  const points = useVisibleSelector(state => selectGround(state).points);
-  const result = useVisibleSelector(selectResult);
-  const marked = useVisibleSelector(selectPointInHand);
+  const stale = useAppSelector(state => selectProblem(state) !== null);
+  const points = useAppSelector(state => selectGround(state).points);
+  const result = useAppSelector(selectResult);
+  const marked = useAppSelector(selectPointInHand);
   const solving = useSolvingStatus();
   const [good, setGood] = useState<Profile | null>(null);
   const shown = points && (!stale || !good) ? { points, result } : good;

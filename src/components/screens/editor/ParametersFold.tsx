@@ -11,7 +11,7 @@ import { LabelledChoice } from '../../ui/Choice';
 import { Icon } from '../../ui/Icon';
 import { Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
-import { useAppDispatch, useVisibleSelector } from '../shared/hooks';
+import { useAppDispatch, useAppSelector } from '../shared/hooks';
 import { ParameterFields } from '../shared/ParameterFields';
 import { RenameSheet } from '../shared/RenameSheet';
 
@@ -35,7 +35,7 @@ const LAYOUT_OPTIONS = LAYOUT_KINDS.map(kind => ({ value: kind, label: LAYOUTS[k
 
 function RunParameters({ summoned, onNewDatum }: { summoned?: ParameterName; onNewDatum(): void }) {
   const dispatch = useAppDispatch();
-  const run = useVisibleSelector(selectRun);
+  const run = useAppSelector(selectRun);
   const [renaming, setRenaming] = useState(false);
   return (
     <View style={box.form}>
@@ -74,7 +74,7 @@ function RunParameters({ summoned, onNewDatum }: { summoned?: ParameterName; onN
 export function ParametersFold({ fold, onFold }: { fold: Fold; onFold(fold: Fold): void }) {
   const dispatch = useAppDispatch();
   const rules = useRules();
-  const summary = useVisibleSelector(state => summariseParameters(selectRun(state)));
+  const summary = useAppSelector(state => summariseParameters(selectRun(state)));
   const toggle = () => {
     dispatch(handEmptied());
     onFold({ open: !fold.open });

@@ -8,13 +8,13 @@ import { Message } from '../../ui/Message';
 import { Confirm, Menu } from '../../ui/Sheet';
 import { box } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
-import { useAppDispatch, useAttempt, useVisibleSelector } from '../shared/hooks';
+import { useAppDispatch, useAppSelector, useAttempt } from '../shared/hooks';
 import { Footer, Header, Screen } from '../shared/Screen';
 import { ProjectRow } from './ProjectRow';
 
 export function ProjectListScreen({ navigation }: ScreenProps<'Projects'>) {
   const dispatch = useAppDispatch();
-  const projects = useVisibleSelector(state => state.library.projects);
+  const projects = useAppSelector(state => state.library.projects);
   const { attempt, failure } = useAttempt();
   const [menuFor, setMenuFor] = useState<Project | null>(null);
   const [doomed, setDoomed] = useState<Project | null>(null);

@@ -11,7 +11,7 @@ import { Busy, Message } from '../../ui/Message';
 import { Note } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
-import { useAppDispatch, useAttempt, useVisibleSelector } from '../shared/hooks';
+import { useAppDispatch, useAppSelector, useAttempt } from '../shared/hooks';
 import { Footer, Header, Screen } from '../shared/Screen';
 import { RunActions } from './RunActions';
 import { ProjectTotal, RunRow } from './RunRow';
@@ -19,8 +19,8 @@ import { ProjectTotal, RunRow } from './RunRow';
 export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
   const { id } = route.params;
   const dispatch = useAppDispatch();
-  const project = useVisibleSelector(state => selectProject(state, id));
-  const runs = useVisibleSelector(state => state.library.runs[id]);
+  const project = useAppSelector(state => selectProject(state, id));
+  const runs = useAppSelector(state => state.library.runs[id]);
   const { attempt, failure } = useAttempt();
   const [menuFor, setMenuFor] = useState<Run | null>(null);
 

@@ -8,7 +8,7 @@ import { IconButton, Touch } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { Heading, Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
-import { useVisibleSelector } from '../shared/hooks';
+import { useAppSelector } from '../shared/hooks';
 
 interface Props {
   run: Run;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export const RunRow = memo(function RunRow({ run, onOpen, onMenu }: Props) {
-  const summary = useVisibleSelector(state => state.library.summaries[run.id]);
+  const summary = useAppSelector(state => state.library.summaries[run.id]);
   return (
     <View style={[box.tightRow, useRules().below]}>
       <Touch onPress={() => onOpen(run)} style={[box.fill, box.entry]}>
@@ -40,7 +40,7 @@ export const RunRow = memo(function RunRow({ run, onOpen, onMenu }: Props) {
 
 /** It is the same height while it waits, so that no run moves from under a thumb. */
 export function ProjectTotal({ runs }: { runs: readonly Run[] }) {
-  const summaries = useVisibleSelector(state => state.library.summaries);
+  const summaries = useAppSelector(state => state.library.summaries);
   const rules = useRules();
   const total = totalOf(runs.map(run => summaries[run.id]));
   const facts = [

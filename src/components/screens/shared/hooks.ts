@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { State } from '../../../core/store/state';
 import type { Store } from '../../../core/store/store';
@@ -7,16 +6,6 @@ import type { Store } from '../../../core/store/store';
 export const useAppDispatch = useDispatch.withTypes<Store['dispatch']>();
 export const useAppSelector = useSelector.withTypes<State>();
 export const useAppStore = useStore.withTypes<Store>();
-
-/** Stands still while another screen covers this one, so that an edit redraws only what can be seen. */
-export function useVisibleSelector<Value>(select: (state: State) => Value): Value {
-  const visible = useIsFocused();
-  const last = useRef<{ value: Value }>(null);
-  return useAppSelector(state => {
-    if (visible || !last.current) last.current = { value: select(state) };
-    return last.current.value;
-  });
-}
 
 export const causeOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
 
