@@ -1,5 +1,6 @@
 import { max } from 'd3-array';
 import { LAYOUTS } from '../src/config/rules';
+import { stepId } from '../src/core/foundation/edits';
 import { stepRow, summaryRows } from '../src/core/foundation/tables';
 import type { Result } from '../src/core/foundation/types';
 import type { Survey } from '../src/core/ground/survey';
@@ -70,8 +71,8 @@ export function asJson(result: Result): string {
       bottomLevel: toMetres(bottomLevel),
       topLevel: toMetres(topLevel),
     })),
-    steps: result.steps.map(({ id, chainage, height, overlap }) => ({
-      id,
+    steps: result.steps.map(({ chainage, height, overlap }) => ({
+      id: stepId(chainage),
       chainage: toMetres(chainage),
       height: toMetres(height),
       overlap: toMetres(overlap),

@@ -17,4 +17,4 @@ export const hasEdits = ({ nudgeOffset, removedStepIds }: Edits): boolean =>
 
 /** Applies edits to a result that has none, without solving again. */
 export const withEdits = (optimal: Result, edits: Edits): Result =>
-  hasEdits(edits) ? evaluate(optimal.job, optimal.layoutKind, optimal.segments, edits) : optimal;
+  hasEdits(edits) ? evaluate(optimal.job, optimal.layoutKind, optimal.segments, edits, optimal.relief) : optimal;

@@ -1,9 +1,8 @@
 // The shape of the concrete that a trench bottom calls for.
 import type { Job, Span } from '../model/job';
 import type { Mm } from '../model/units';
-import { stepId } from './edits';
 import { overlapFor } from './overlap';
-import type { ConcreteTop, Layout, Segment, Step } from './types';
+import type { ConcreteTop, Segment, Step } from './types';
 
 /** From the riser to the end of the overlap, which lies on the lower side. */
 export const stepSpan = ({ chainage, overlap, direction }: Step): Span =>
@@ -12,7 +11,6 @@ export const stepSpan = ({ chainage, overlap, direction }: Step): Span =>
 function stepBetween(before: Segment, after: Segment, thickness: Mm): Step {
   const rise = after.bottomLevel - before.bottomLevel;
   return {
-    id: stepId(after.startCh),
     chainage: after.startCh,
     height: Math.abs(rise),
     overlap: overlapFor(Math.abs(rise), thickness),
@@ -25,13 +23,18 @@ function stepBetween(before: Segment, after: Segment, thickness: Mm): Step {
 
 function lay(tops: ConcreteTop[], from: Mm, to: Mm, level: Mm): void {
   if (to <= from) return;
-  const last = tops[tops.length - 1];
-  if (last?.level === level) last.to = to;
+  if (tops.length > 0 && tops[tops.length - 1].level === level) tops[tops.length - 1].to = to;
   else tops.push({ from, to, level });
 }
 
 /** Adds a slab to the end of the tops. Where it runs over concrete that is already there, the higher top stands. */
 function pour(tops: ConcreteTop[], from: Mm, to: Mm, level: Mm): void {
+  const last = tops.length > 0 ? tops[tops.length - 1] : null;
+  // Nearly always it runs over the end of one slab at most, and then nothing need be laid again.
+  if (last && last.from < from && last.to <= to) {
+    if (level > last.level) last.to = from;
+    return lay(tops, last.to, to, level);
+  }
   let first = tops.length;
   while (first > 0 && tops[first - 1].to > from) first--;
   let reached = from;
@@ -50,8 +53,8 @@ function topsOf(segments: readonly Segment[], steps: readonly Step[]): ConcreteT
   const end = segments[segments.length - 1].endCh;
   const tops: ConcreteTop[] = [];
   segments.forEach(({ startCh, endCh, topLevel }, index) => {
-    const back = steps[index - 1]?.direction === 'up' ? steps[index - 1].overlap : 0;
-    const on = steps[index]?.direction === 'down' ? steps[index].overlap : 0;
+    const back = index > 0 && steps[index - 1].direction === 'up' ? steps[index - 1].overlap : 0;
+    const on = index < steps.length && steps[index].direction === 'down' ? steps[index].overlap : 0;
     pour(tops, Math.max(start, startCh - back), Math.min(end, endCh + on), topLevel);
   });
   return tops;
@@ -71,15 +74,9 @@ function placeShutters(steps: readonly Step[], tops: readonly ConcreteTop[], clo
   }
 }
 
-export function shapeConcrete(layout: Layout, { thickness, closed }: Job) {
-  const segments = layout.map(({ startCh, endCh, bottomLevel }) => ({
-    startCh,
-    endCh,
-    bottomLevel,
-    topLevel: bottomLevel + thickness,
-  }));
+export function shapeConcrete(segments: readonly Segment[], { thickness, closed }: Job) {
   const steps = segments.slice(1).map((after, index) => stepBetween(segments[index], after, thickness));
   const tops = topsOf(segments, steps);
   placeShutters(steps, tops, closed);
-  return { segments, steps, tops };
+  return { steps, tops };
 }

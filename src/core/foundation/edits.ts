@@ -1,7 +1,7 @@
 import { bisector } from 'd3-array';
 import { COURSE } from '../../config/rules';
 import { formatMetres, type Mm } from '../model/units';
-import type { Edits, Layout, Tread } from './types';
+import type { Edits, Layout, Segment, Tread } from './types';
 
 export const NO_EDITS: Edits = { nudgeOffset: 0, removedStepIds: [] };
 
@@ -26,15 +26,19 @@ function removeStep(treads: Tread[], after: number): void {
 }
 
 /** The user's removals in the order made, then the nudge. Nothing is repaired: the checks report what an edit breaks. */
-export function applyEdits(layout: Layout, { nudgeOffset, removedStepIds }: Edits): Layout {
-  const treads = [...layout];
+export function applyEdits(layout: Layout, { nudgeOffset, removedStepIds }: Edits, thickness: Mm): Segment[] {
+  const treads = layout.slice();
   for (const id of removedStepIds) {
     const after = findStep(treads, id);
     if (after > 0) removeStep(treads, after);
   }
-  if (nudgeOffset === 0) return treads;
   const rise = nudgeOffset * COURSE;
-  return treads.map(({ startCh, endCh, bottomLevel }) => ({ startCh, endCh, bottomLevel: bottomLevel + rise }));
+  return treads.map(({ startCh, endCh, bottomLevel }) => ({
+    startCh,
+    endCh,
+    bottomLevel: bottomLevel + rise,
+    topLevel: bottomLevel + rise + thickness,
+  }));
 }
 
 /** Removals that match no step of the calculated layout, because the input has changed since. */

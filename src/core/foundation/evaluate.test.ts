@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { finish } from '../model/task';
-import { calculate } from './calculate';
+import { calculate, withEdits } from './calculate';
 import { NO_EDITS, stepId } from './edits';
 import { evaluate } from './evaluate';
 import { collimationOf, coursingTo, spotAt, staffReading, topsAlong } from './settingOut';
 import { anyJob, jobOn } from './testing/jobs';
+import { inFull } from './testing/measure';
 
 const SLOPE = jobOn([
   [0, 10_000],
@@ -44,7 +45,7 @@ describe('acceptance', () => {
   });
 
   test('6: overlap', () => {
-    expect(resultOf(SLOPE).steps[0]).toMatchObject({ id: '0.750', height: 75, overlap: 300, shutter: 1050 });
+    expect(resultOf(SLOPE).steps[0]).toMatchObject({ chainage: 750, height: 75, overlap: 300, shutter: 1050 });
     expect(resultOf(SLOPE, {}, 'block').steps[0]).toMatchObject({ height: 225, overlap: 450 });
   });
 
@@ -96,6 +97,22 @@ describe('edits', () => {
         ]);
       }),
       { seed: 3, numRuns: 150 },
+    ));
+
+  test('edits to a solved layout give what calculating afresh would', () =>
+    fc.assert(
+      fc.property(
+        anyJob(SHAPE),
+        fc.array(fc.nat(), { maxLength: 4 }),
+        fc.integer({ min: -20, max: 20 }),
+        (job, picks, nudgeOffset) => {
+          const optimal = resultOf(job);
+          const removedStepIds = picks.map(pick => stepId(optimal.steps[pick % optimal.steps.length]?.chainage ?? 1));
+          const edits = { nudgeOffset, removedStepIds };
+          expect(inFull(withEdits(optimal, edits))).toEqual(inFull(resultOf(job, edits)));
+        },
+      ),
+      { seed: 6, numRuns: 100 },
     ));
 
   test('each remedy mends its warning in one go', () =>

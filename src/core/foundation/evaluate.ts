@@ -3,14 +3,14 @@ import type { Job } from '../model/job';
 import type { LayoutKind } from '../model/records';
 import { checkAboveFfl, checkAboveGround, checkGauge } from './checks/concreteTop';
 import { checkCover, checkDeepTrench, checkFrost } from './checks/depths';
-import type { Built, Verdict } from './checks/judge';
+import type { Verdict } from './checks/judge';
 import { checkDeeper, checkKeepClear, warnOfMarksOutside } from './checks/markedLengths';
 import { checkClosed, checkHeight, checkSpacing } from './checks/stepping';
 import { shapeConcrete } from './concrete';
 import { applyEdits, staleRemovals } from './edits';
 import { measure } from './quantities';
-import { takeSoundings } from './soundings';
-import type { Edits, Layout, Result, Warning } from './types';
+import { reliefAlong } from './relief';
+import type { Built, Edits, Layout, Result, Warning } from './types';
 
 /** In order of gravity, which is the order of the warnings. */
 const runChecks = (built: Built): Verdict[] =>
@@ -35,17 +35,36 @@ const warnOfStaleRemoval = (id: string): Warning => ({
   chainage: null,
 });
 
-/** Everything that follows from a solved layout and the user's edits. It never solves again. */
-export function evaluate(job: Job, layoutKind: LayoutKind, layout: Layout, edits: Edits): Result {
-  const edited = applyEdits(layout, edits);
-  const soundings = takeSoundings(job.points, edited);
+/**
+ * Everything that follows from a solved layout and the user's edits. It never solves again.
+ * The relief of another result of the same job saves walking the ground again.
+ */
+export function evaluate(
+  job: Job,
+  layoutKind: LayoutKind,
+  layout: Layout,
+  edits: Edits,
+  known?: Built['relief'],
+): Result {
   const stale = staleRemovals(layout, edits);
-  const applied = { nudgeOffset: edits.nudgeOffset, removedStepIds: [...difference(edits.removedStepIds, stale)] };
-  const shaped = { job, layoutKind, edits: applied, ...shapeConcrete(edited, job) };
-  const verdicts = runChecks({ ...shaped, soundings });
+  const segments = applyEdits(layout, edits, job.thickness);
+  const { steps, tops } = shapeConcrete(segments, job);
+  const built: Built = {
+    job,
+    layoutKind,
+    edits: { nudgeOffset: edits.nudgeOffset, removedStepIds: [...difference(edits.removedStepIds, stale)] },
+    segments,
+    steps,
+    tops,
+    relief: {
+      ofSegments: reliefAlong(job.points, segments, segment => segment.endCh, known?.ofSegments),
+      ofTops: reliefAlong(job.points, tops, top => top.to, known?.ofTops),
+    },
+  };
+  const verdicts = runChecks(built);
   return {
-    ...shaped,
-    ...measure(job, shaped.steps, soundings),
+    ...built,
+    ...measure(built),
     checks: verdicts.map(verdict => verdict.check),
     warnings: ([] as Warning[]).concat(
       ...verdicts.map(verdict => verdict.warnings),

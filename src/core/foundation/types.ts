@@ -22,9 +22,7 @@ export interface Segment extends Tread {
 }
 
 export interface Step {
-  /** Its chainage in metres, to three decimals. */
-  id: string;
-  /** Of the riser. */
+  /** Of the riser. `stepId` makes the step's id from it. */
   chainage: Mm;
   /** Always positive. */
   height: Mm;
@@ -40,6 +38,14 @@ export interface Step {
 /** A level length of the top of the concrete, from shutter to shutter. */
 export interface ConcreteTop extends Span {
   level: Mm;
+}
+
+/** The lowest and the highest ground over a length, and where they are. */
+export interface Relief extends Span {
+  low: Mm;
+  lowAt: Mm;
+  high: Mm;
+  highAt: Mm;
 }
 
 export interface Quantities {
@@ -88,8 +94,9 @@ export interface Check {
   source: string;
 }
 
-export interface Result extends Quantities {
-  /** The input that this result belongs to. */
+/** The final layout, edits included. The checks look only at this, and share no search code with the solver. */
+export interface Built {
+  /** The input that it belongs to. */
   job: Job;
   layoutKind: LayoutKind;
   /** Without the removals that matched no step. */
@@ -97,6 +104,10 @@ export interface Result extends Quantities {
   segments: readonly Segment[];
   steps: readonly Step[];
   tops: readonly ConcreteTop[];
+  relief: { ofSegments: readonly Relief[]; ofTops: readonly Relief[] };
+}
+
+export interface Result extends Built, Quantities {
   /** Those that apply to this job. */
   checks: readonly Check[];
   /** The worst first. */

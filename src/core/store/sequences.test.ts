@@ -1,6 +1,8 @@
 // Random sequences of edits, undo, imports, failed saves and restarts, on real SQLite.
 import fc from 'fast-check';
 import { calculate } from '../foundation/calculate';
+import { stepId } from '../foundation/edits';
+import { inFull } from '../foundation/testing/measure';
 import { readJob } from '../ground/readJob';
 import { finish } from '../model/task';
 import { flushSaves } from './actions/account';
@@ -37,7 +39,7 @@ const EDITS = {
   close: (_, a) => editRun({ closed: a % 2 === 0 }),
   layout: (_, a) => layout.chooseLayout(pick(['follow', 'fewer', 'block'], a)),
   nudge: (_, a) => layout.nudge(a % 2 ? 1 : -1),
-  remove: (state, a) => layout.removeStep(pick(selectResult(state)?.steps ?? [], a)?.id ?? '1.000'),
+  remove: (state, a) => layout.removeStep(stepId(pick(selectResult(state)?.steps ?? [], a)?.chainage ?? 1000)),
   reset: () => layout.resetToOptimal(),
   undo,
   redo,
@@ -102,8 +104,7 @@ async function play(moves) {
     const shown = selectResult(store.getState());
     expect(store.getState().solved.fault).toBeNull();
     if (!shown) continue;
-    const { segments, volumeNet, warnings } = finish(calculate(readJob(run, rows).job, run.layout, run));
-    expect([shown.segments, shown.volumeNet, shown.warnings]).toEqual([segments, volumeNet, warnings]);
+    expect(inFull(shown)).toEqual(inFull(finish(calculate(readJob(run, rows).job, run.layout, run))));
   }
   await restart();
 }

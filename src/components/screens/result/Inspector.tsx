@@ -1,6 +1,7 @@
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
+import { stepId } from '../../../core/foundation/edits';
 import { spotAt } from '../../../core/foundation/settingOut';
 import { stepRow } from '../../../core/foundation/tables';
 import type { Mark } from '../../../core/model/records';
@@ -39,7 +40,7 @@ function StepInspector() {
   const dispatch = useAppDispatch();
   const row = useFromResult((result, state) => {
     const index = selectSelectedStep(state);
-    return result.steps[index] && { ...stepRow(result, index), id: result.steps[index].id };
+    return result.steps[index] && { ...stepRow(result, index), id: stepId(result.steps[index].chainage) };
   });
   if (!row) return null;
   const remove = () => {

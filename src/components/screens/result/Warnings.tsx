@@ -24,7 +24,11 @@ interface Props {
 
 function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
   const dispatch = useAppDispatch();
-  const warning = useFromResult(({ warnings }) => warnings[index]);
+  const warning = useFromResult(({ warnings }) => {
+    if (index >= warnings.length) return null;
+    const { cause, severity, text, chainage, remedy } = warnings[index];
+    return { cause, severity, text, chainage, remedy };
+  });
   if (!warning) return null;
   const { chainage, cause, remedy } = warning;
   const showAll = () => dispatch(tabChosen('warnings'));

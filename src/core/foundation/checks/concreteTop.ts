@@ -3,8 +3,8 @@ import { COURSE } from '../../../config/rules';
 import type { GoDeeper, Point } from '../../model/job';
 import type { Mm } from '../../model/units';
 import { atChainage, inMetres } from '../../model/words';
-import { takeSoundings } from '../soundings';
-import { judge, type Built } from './judge';
+import type { Built, Relief } from '../types';
+import { judge } from './judge';
 
 /** The next thickness of whole courses: the one above, unless that is past the limit. */
 export function thicknessOnGauge(thickness: Mm): Mm {
@@ -32,20 +32,20 @@ export function checkGauge({ job }: Built) {
 const aboveOrBelow = (height: Mm, what: string) =>
   height > 0 ? `${inMetres(Math.ceil(height))} above ${what}` : `${inMetres(Math.floor(-height))} below ${what}`;
 
-export function checkAboveGround({ job, tops }: Built) {
-  const surfaces = tops.map(({ from, to, level }) => ({ startCh: from, endCh: to, bottomLevel: level }));
+export function checkAboveGround({ tops, relief }: Built) {
+  const height = ({ low }: Relief, index: number): Mm => tops[index].level - low;
   return judge({
     id: 'aboveGround',
     name: 'Concrete under ground',
     source: 'The ground profile',
     severity: 'caution',
-    items: takeSoundings(job.points, surfaces),
+    items: relief.ofTops,
     byStretch: true,
-    excess: ({ shallowest }) => -shallowest,
-    at: ({ shallowestAt }) => shallowestAt,
-    finding: ({ shallowest }) => `Top is ${aboveOrBelow(-shallowest, 'ground')}`,
-    warning: ({ shallowest, shallowestAt }) =>
-      `Concrete above ground at ${atChainage(shallowestAt)}, by ${inMetres(Math.ceil(-shallowest))}`,
+    excess: height,
+    at: ({ lowAt }) => lowAt,
+    finding: (ground, index) => `Top is ${aboveOrBelow(height(ground, index), 'ground')}`,
+    warning: (ground, index) =>
+      `Concrete above ground at ${atChainage(ground.lowAt)}, by ${inMetres(Math.ceil(height(ground, index)))}`,
   });
 }
 

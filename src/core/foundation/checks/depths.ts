@@ -1,51 +1,59 @@
 // A depth is shown rounded towards its limit's wrong side, so that a failure never reads as the limit itself.
 import { DEEP_TRENCH, FROST_DEPTH, SOURCES } from '../../../config/rules';
+import type { Mm } from '../../model/units';
 import { atChainage, inMetres } from '../../model/words';
-import type { Sounding } from '../soundings';
-import { judge, type Built } from './judge';
+import type { Built, Relief } from '../types';
+import { judge } from './judge';
 
-const shallowest = (sounding: Sounding) => inMetres(Math.floor(sounding.shallowest));
-const deepest = (sounding: Sounding) => inMetres(Math.ceil(sounding.deepest));
+/** What Cover and Frost have in common: a least depth. */
+function atLeast(minimum: Mm, { segments, relief }: Built) {
+  const shallowest = ({ low }: Relief, index: number) => inMetres(Math.floor(low - segments[index].bottomLevel));
+  return {
+    shallowest,
+    items: relief.ofSegments,
+    excess: ({ low }: Relief, index: number) => minimum - (low - segments[index].bottomLevel),
+    at: ({ lowAt }: Relief) => lowAt,
+    finding: (ground: Relief, index: number) => `Shallowest ${shallowest(ground, index)}, minimum ${inMetres(minimum)}`,
+  };
+}
 
-export const checkCover = ({ job, soundings }: Built) =>
+export const checkCover = (built: Built) =>
   judge({
     id: 'cover',
     name: 'Cover',
     source: 'The run’s minimum depth',
     severity: 'danger',
-    items: soundings,
-    excess: sounding => job.minDepth - sounding.shallowest,
-    at: sounding => sounding.shallowestAt,
-    finding: sounding => `Shallowest ${shallowest(sounding)}, minimum ${inMetres(job.minDepth)}`,
-    warning: sounding => `Cover below minimum at ${atChainage(sounding.shallowestAt)}`,
+    ...atLeast(built.job.minDepth, built),
+    warning: ({ lowAt }) => `Cover below minimum at ${atChainage(lowAt)}`,
   });
 
-export const checkFrost = ({ soundings }: Built) =>
-  judge({
+export function checkFrost(built: Built) {
+  const { shallowest, ...rule } = atLeast(FROST_DEPTH, built);
+  return judge({
     id: 'frost',
     name: 'Frost',
     source: SOURCES.frost,
     severity: 'caution',
-    items: soundings,
     byStretch: true,
-    excess: sounding => FROST_DEPTH - sounding.shallowest,
-    at: sounding => sounding.shallowestAt,
-    finding: sounding => `Shallowest ${shallowest(sounding)}, minimum ${inMetres(FROST_DEPTH)}`,
-    warning: sounding =>
-      `Frost risk at ${atChainage(sounding.shallowestAt)}: ${shallowest(sounding)} deep, less than ${inMetres(FROST_DEPTH)}`,
+    ...rule,
+    warning: (ground, index) =>
+      `Frost risk at ${atChainage(ground.lowAt)}: ${shallowest(ground, index)} deep, less than ${inMetres(FROST_DEPTH)}`,
   });
+}
 
-export const checkDeepTrench = ({ soundings }: Built) =>
-  judge({
+export function checkDeepTrench({ segments, relief }: Built) {
+  const deepest = ({ high }: Relief, index: number) => inMetres(Math.ceil(high - segments[index].bottomLevel));
+  return judge({
     id: 'deepTrench',
     name: 'Deep trench',
     source: SOURCES.deepTrench,
     severity: 'caution',
-    items: soundings,
+    items: relief.ofSegments,
     byStretch: true,
-    excess: sounding => sounding.deepest - DEEP_TRENCH,
-    at: sounding => sounding.deepestAt,
-    finding: sounding => `Deepest ${deepest(sounding)}, limit ${inMetres(DEEP_TRENCH)}`,
-    warning: sounding =>
-      `Deep trench at ${atChainage(sounding.deepestAt)}: ${deepest(sounding)} deep. Past ${inMetres(DEEP_TRENCH)} it needs an engineer’s design`,
+    excess: ({ high }, index) => high - segments[index].bottomLevel - DEEP_TRENCH,
+    at: ({ highAt }) => highAt,
+    finding: (ground, index) => `Deepest ${deepest(ground, index)}, limit ${inMetres(DEEP_TRENCH)}`,
+    warning: (ground, index) =>
+      `Deep trench at ${atChainage(ground.highAt)}: ${deepest(ground, index)} deep. Past ${inMetres(DEEP_TRENCH)} it needs an engineer’s design`,
   });
+}

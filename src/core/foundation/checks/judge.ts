@@ -1,19 +1,13 @@
 import type { GoDeeper } from '../../model/job';
 import type { Mm } from '../../model/units';
-import type { Sounding } from '../soundings';
-import type { Check, CheckId, Result, Warning } from '../types';
-
-/** The final layout, edits included. The checks look only at this, and share no search code with the solver. */
-export interface Built extends Pick<Result, 'job' | 'layoutKind' | 'edits' | 'segments' | 'steps' | 'tops'> {
-  soundings: readonly Sounding[];
-}
+import type { Check, CheckId, Warning } from '../types';
 
 export interface Verdict {
   check: Check;
   warnings: Warning[];
 }
 
-export interface Rule<Item> {
+interface Rule<Item> {
   id: CheckId;
   name: string;
   source: string;
@@ -21,38 +15,67 @@ export interface Rule<Item> {
   /** The things to examine. */
   items: readonly Item[];
   /** By how much an item breaks the rule: above zero fails. */
-  excess(item: Item): number;
+  excess(item: Item, index: number): number;
   at(item: Item): Mm | null;
-  finding(item: Item): string;
-  warning(item: Item): string;
-  remedy?(item: Item): GoDeeper;
+  finding(item: Item, index: number): string;
+  warning(item: Item, index: number): string;
+  remedy?(item: Item, index: number): GoDeeper;
   /** Neighbouring items that fail make one warning, at the worst of them. */
   byStretch?: boolean;
 }
 
-/** The worst item, the earliest of equals, and every failure in the order of the items. */
+/** It is put into words when it is read, because one nudge can raise tens of thousands and a screen shows a few. */
+class Failure<Item> implements Warning {
+  constructor(
+    private readonly rule: Rule<Item>,
+    private readonly index: number,
+  ) {}
+
+  get cause() {
+    return this.rule.id;
+  }
+
+  get severity() {
+    return this.rule.severity;
+  }
+
+  get chainage() {
+    return this.rule.at(this.rule.items[this.index]);
+  }
+
+  get text() {
+    return this.rule.warning(this.rule.items[this.index], this.index);
+  }
+
+  get remedy() {
+    return this.rule.remedy?.(this.rule.items[this.index], this.index);
+  }
+}
+
+/** The indices of the worst item, the earliest of equals, and of every failure in the order of the items. */
 function examine<Item>({ items, excess: excessOf, at, byStretch = false }: Rule<Item>) {
-  const failures: Item[] = [];
-  let worst: Item | undefined;
+  const failures: number[] = [];
+  let worst = -1;
   let worstExcess = -Infinity;
+  let worstAt = 0;
   let stretchExcess = 0;
   for (let index = 0; index < items.length; index++) {
-    const item = items[index];
-    const excess = excessOf(item);
-    if (excess > worstExcess || (excess === worstExcess && (at(item) ?? 0) < (at(worst!) ?? 0))) {
-      worst = item;
+    const excess = excessOf(items[index], index);
+    if (excess > worstExcess || (excess === worstExcess && (at(items[index]) ?? 0) < worstAt)) {
+      worst = index;
       worstExcess = excess;
+      worstAt = at(items[index]) ?? 0;
     }
-    if (excess > stretchExcess) failures[failures.length - (stretchExcess > 0 ? 1 : 0)] = item;
+    if (excess > stretchExcess) failures[failures.length - (stretchExcess > 0 ? 1 : 0)] = index;
     stretchExcess = byStretch && excess > 0 ? Math.max(excess, stretchExcess) : 0;
   }
   return { worst, failures };
 }
 
 export function judge<Item>(rule: Rule<Item>): Verdict {
-  const { id, name, source, severity } = rule;
+  const { id, name, source, items } = rule;
   const { worst, failures } = examine(rule);
-  const worstAt = failures.indexOf(worst!);
+  const worstAt = failures.indexOf(worst);
   if (worstAt > 0) failures.unshift(...failures.splice(worstAt, 1));
   return {
     check: {
@@ -60,15 +83,9 @@ export function judge<Item>(rule: Rule<Item>): Verdict {
       name,
       source,
       passed: failures.length === 0,
-      finding: worst === undefined ? 'No steps' : rule.finding(worst),
-      chainage: worst === undefined ? null : rule.at(worst),
+      finding: worst < 0 ? 'No steps' : rule.finding(items[worst], worst),
+      chainage: worst < 0 ? null : rule.at(items[worst]),
     },
-    warnings: failures.map(item => ({
-      cause: id,
-      severity,
-      text: rule.warning(item),
-      chainage: rule.at(item),
-      remedy: rule.remedy?.(item),
-    })),
+    warnings: failures.map(index => new Failure(rule, index)),
   };
 }

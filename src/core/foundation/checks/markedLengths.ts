@@ -5,8 +5,8 @@ import type { Job, Span } from '../../model/job';
 import { atChainage, inMetres, spanInWords } from '../../model/words';
 import { stepSpan } from '../concrete';
 import { stepsOver, treadsOver } from '../lookup';
-import type { Warning } from '../types';
-import { judge, type Built } from './judge';
+import type { Built, Warning } from '../types';
+import { judge } from './judge';
 
 const SOURCE = 'Marked on this run';
 
@@ -38,15 +38,16 @@ export function checkDeeper({ job, segments }: Built) {
 }
 
 export function checkKeepClear({ job, steps }: Built) {
+  const marks = onRun(job, job.keepClear);
+  if (marks.length === 0) return null;
   const reach = max(steps, step => step.overlap) ?? 0;
-  const items = onRun(job, job.keepClear).map(mark => ({
+  const items = marks.map(mark => ({
     mark,
     intruder: stepsOver(steps, { from: mark.from - reach, to: mark.to + reach }).find(step => {
       const { from, to } = stepSpan(step);
       return from < mark.to && to > mark.from;
     }),
   }));
-  if (items.length === 0) return null;
   return judge({
     id: 'keepClear',
     name: 'Keep clear',

@@ -1,9 +1,8 @@
-import { range } from 'd3-array';
 import { COURSE, LAYOUTS, SOURCES } from '../../../config/rules';
 import type { Mm } from '../../model/units';
 import { atChainage, inMetres, spanInWords } from '../../model/words';
-import { stepIndexAt } from '../lookup';
-import { judge, type Built } from './judge';
+import type { Built, Segment } from '../types';
+import { judge } from './judge';
 
 export const checkHeight = ({ job, edits, segments, steps }: Built) =>
   judge({
@@ -19,33 +18,36 @@ export const checkHeight = ({ job, edits, segments, steps }: Built) =>
       `Step at ${atChainage(chainage)} is ${inMetres(height)} high, over the maximum of ${inMetres(job.maxStep)}` +
       (height > job.thickness ? `. Higher than the thickness, it needs an engineer’s design (${SOURCES.steps})` : ''),
     // Only a removal makes a step too high, and the merged length is on its lower side.
-    remedy: ({ chainage, direction }) => {
-      const merged = segments[stepIndexAt(steps, chainage) + (direction === 'down' ? 1 : 0)];
+    remedy: ({ direction }, index) => {
+      const merged = segments[index + (direction === 'down' ? 1 : 0)];
       const level = merged.bottomLevel - edits.nudgeOffset * COURSE;
       return { from: merged.startCh, to: merged.endCh, level, label: 'Re-stepped' };
     },
   });
 
 export function checkSpacing({ layoutKind, segments, steps }: Built) {
-  const lengthOf = (index: number): Mm => segments[index].endCh - segments[index].startCh;
+  const { shortestSegment } = LAYOUTS[layoutKind];
   const needed = (index: number): Mm => {
-    const before = steps[index - 1]?.overlap ?? 0;
-    const after = steps[index]?.overlap ?? 0;
-    const carriesBoth = steps[index - 1]?.direction === 'down' && steps[index]?.direction === 'up';
-    return Math.max(carriesBoth ? before + after : Math.max(before, after), LAYOUTS[layoutKind].shortestSegment);
+    const before = index > 0 ? steps[index - 1] : null;
+    const after = index < steps.length ? steps[index] : null;
+    if (before?.direction === 'down' && after?.direction === 'up') {
+      return Math.max(before.overlap + after.overlap, shortestSegment);
+    }
+    return Math.max(before?.overlap ?? 0, after?.overlap ?? 0, shortestSegment);
   };
-  const sizes = (index: number) => `${inMetres(lengthOf(index))} long, needs ${inMetres(needed(index))}`;
+  const sizes = ({ startCh, endCh }: Segment, index: number) =>
+    `${inMetres(endCh - startCh)} long, needs ${inMetres(needed(index))}`;
   return judge({
     id: 'spacing',
     name: 'Step spacing',
     source: SOURCES.overlap,
     severity: 'danger',
-    items: steps.length === 0 ? [] : range(segments.length),
-    excess: index => needed(index) - lengthOf(index),
-    at: index => segments[index].startCh,
-    finding: index => `Tightest length ${sizes(index)}`,
-    warning: index =>
-      `Spacing too short for the overlap at ${spanInWords({ from: segments[index].startCh, to: segments[index].endCh })}: ${sizes(index)}`,
+    items: steps.length === 0 ? [] : segments,
+    excess: ({ startCh, endCh }, index) => needed(index) - (endCh - startCh),
+    at: ({ startCh }) => startCh,
+    finding: (segment, index) => `Tightest length ${sizes(segment, index)}`,
+    warning: (segment, index) =>
+      `Spacing too short for the overlap at ${spanInWords({ from: segment.startCh, to: segment.endCh })}: ${sizes(segment, index)}`,
   });
 }
 

@@ -1,6 +1,6 @@
 import { COURSE } from '../../../config/rules';
 import type { Job } from '../../model/job';
-import type { Layout } from '../types';
+import type { Layout, Result } from '../types';
 
 /** What makes one layout better than another. The area is in mm². */
 export interface Outcome {
@@ -16,6 +16,18 @@ export const groundArea = ({ points }: Job): number =>
 export const outcomeOf = (job: Job, layout: Layout): Outcome => ({
   digArea: layout.reduce((area, tread) => area - (tread.endCh - tread.startCh) * tread.bottomLevel, groundArea(job)),
   steps: layout.length - 1,
+});
+
+/** With every warning put into words, so that two results can be compared. */
+export const inFull = (result: Result): Result => ({
+  ...result,
+  warnings: result.warnings.map(({ cause, severity, text, chainage, remedy }) => ({
+    cause,
+    severity,
+    text,
+    chainage,
+    remedy,
+  })),
 });
 
 /** The highest course that Cover and Go deeper allow, for each millimetre from the start of the run. */
