@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useLayoutEffect, useMemo, type ReactNode, type Ref } from 'react';
+import { memo, useImperativeHandle, useLayoutEffect, useMemo, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
@@ -8,6 +8,7 @@ import { describeProfile, type Profile } from '../../core/drawing/profile';
 import { drawSection } from '../../core/drawing/section';
 import { drawSelection, selectionUnder, spotUnder, type Selection } from '../../core/drawing/selection';
 import type { Mm } from '../../core/model/units';
+import { Blank, stencil } from '../ui/Stencil';
 import { chartStyles, Paint } from './Paint';
 import { Surface } from './Surface';
 import { useCamera } from './useCamera';
@@ -29,19 +30,25 @@ interface LayerProps {
   painted: Camera;
   live: SharedValue<Camera>;
   size: Size;
-  children: ReactNode;
 }
 
-function MovingLayer({ painted, live, size, children }: LayerProps) {
+const MovingLayer = stencil(function MovingLayer({ painted, live, size }: LayerProps) {
   const moved = useAnimatedStyle(
     () => ({ transform: transformBetween(painted, live.get(), size) }),
     [painted, live, size],
   );
-  return <Animated.View style={[chartStyles.layer, size, moved]}>{children}</Animated.View>;
-}
+  return (
+    <View style={[chartStyles.plot, size]}>
+      <Animated.View style={[chartStyles.layer, size, moved]}>
+        <Blank number={0} />
+        <Blank number={1} />
+      </Animated.View>
+    </View>
+  );
+});
 
 /** The scales are wrong while the section is being moved, so they fade until it is redrawn. */
-const Axes = memo(function Axes({ painted, live, size }: Omit<LayerProps, 'children'>) {
+const Axes = memo(function Axes({ painted, live, size }: LayerProps) {
   const faded = useAnimatedStyle(() => {
     const { left, top, xScale } = live.get();
     return { opacity: left === painted.left && top === painted.top && xScale === painted.xScale ? 1 : 0.25 };
@@ -84,13 +91,17 @@ function SizedChart({ points, result, selection, onSelect, controls, size }: Pro
 
   return (
     <>
-      <View style={[chartStyles.plot, plot]}>
-        {/* A new key for each camera swaps the moved picture for the sharp one in a single frame. */}
-        <MovingLayer key={Object.values(camera).join()} painted={camera} live={live} size={plot}>
-          <Paint layer={section} size={plot} />
-          {result && selection && <Paint layer={drawSelection(result, selection, camera, plot)} size={plot} />}
-        </MovingLayer>
-      </View>
+      {/* A new key for each camera swaps the moved picture for the sharp one in a single frame. */}
+      <MovingLayer
+        key={Object.values(camera).join()}
+        painted={camera}
+        live={live}
+        size={plot}
+        fillings={[
+          <Paint layer={section} size={plot} />,
+          result && selection && <Paint layer={drawSelection(result, selection, camera, plot)} size={plot} />,
+        ]}
+      />
       <Axes painted={camera} live={live} size={size} />
       <Surface stage={stage} live={live} cursorX={cursorX} {...handlers} />
     </>

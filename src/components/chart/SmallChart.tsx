@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { drawAxes, plotWithin } from '../../core/drawing/axes';
-import type { Size } from '../../core/drawing/camera';
+import type { Camera, Size } from '../../core/drawing/camera';
 import { COMPACT_MARGINS, describeProfile, stageOf, type Profile } from '../../core/drawing/profile';
 import { drawSection } from '../../core/drawing/section';
 import { drawCursor } from '../../core/drawing/selection';
 import type { Point } from '../../core/model/job';
+import { Blank, stencil } from '../ui/Stencil';
 import { chartStyles, Paint } from './Paint';
 import { useSize } from './useSize';
 
@@ -13,26 +14,24 @@ interface Props extends Profile {
   marked?: Point | null;
 }
 
+const Frame = stencil(({ size, ...camera }: Camera & { size: Size }) => (
+  <>
+    <View style={[chartStyles.plot, plotWithin(size, false)]}>
+      <Blank number={0} />
+      <Blank number={1} />
+    </View>
+    <Paint layer={drawAxes(camera, size, false)} size={size} />
+  </>
+));
+
 function Drawing({ points, result, marked, size }: Props & { size: Size }) {
-  const { plot, camera, section, axes } = useMemo(() => {
-    const plot = plotWithin(size, false);
+  const plot = useMemo(() => plotWithin(size, false), [size]);
+  const { camera, section } = useMemo(() => {
     const camera = stageOf({ points, result }, plot, COMPACT_MARGINS).fitted;
-    return {
-      plot,
-      camera,
-      section: drawSection({ points, result }, camera, plot, false),
-      axes: drawAxes(camera, size, false),
-    };
-  }, [points, result, size]);
-  return (
-    <>
-      <View style={[chartStyles.plot, plot]}>
-        <Paint layer={section} size={plot} />
-        {marked && <Paint layer={drawCursor(marked, camera, plot)} size={plot} />}
-      </View>
-      <Paint layer={axes} size={size} />
-    </>
-  );
+    return { camera, section: drawSection({ points, result }, camera, plot, false) };
+  }, [points, result, plot]);
+  const cursor = marked && <Paint layer={drawCursor(marked, camera, plot)} size={plot} />;
+  return <Frame {...camera} size={size} fillings={[<Paint layer={section} size={plot} />, cursor]} />;
 }
 
 /** The whole profile, always fitted, with no gestures. */

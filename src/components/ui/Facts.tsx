@@ -1,6 +1,7 @@
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { SPACE, TYPE } from '../../config/theme';
+import { Blank, stencil } from './Stencil';
 import { Note, Text } from './Text';
 
 export interface Fact {
@@ -19,40 +20,41 @@ const styles = StyleSheet.create({
   fact: { justifyContent: 'flex-end' },
 });
 
-const Cell = memo(function Cell({
-  name,
-  value,
-  flag,
-  double,
-  width,
-  fontScale,
-}: Fact & { width: number; fontScale: number }) {
-  const share = double ? 2 : 1;
-  // A figure moves to the next line whole, and is never broken.
-  const room = Math.max(share * width, value.length * FIGURE_WIDTH) * fontScale;
-  return (
-    <View style={[styles.fact, { flexGrow: share, flexBasis: room }]}>
-      <Note align="right">{name}</Note>
-      <Text type="strong" align="right" tone={flag ? 'danger' : 'ink'}>
-        {value}
-      </Text>
-      {flag && (
-        <Note align="right" tone="danger">
-          {flag}
-        </Note>
-      )}
+interface Cell extends Pick<Fact, 'name' | 'flag'> {
+  flexGrow: number;
+  flexBasis: number;
+}
+
+const Cells = stencil(
+  ({ cells }: { cells: Cell[] }) => (
+    <View style={styles.facts}>
+      {cells.map(({ name, flag, ...room }, index) => (
+        <View key={index} style={[styles.fact, room]}>
+          <Note align="right">{name}</Note>
+          <Text type="strong" align="right" tone={flag ? 'danger' : 'ink'}>
+            <Blank number={index} />
+          </Text>
+          {flag && (
+            <Note align="right" tone="danger">
+              {flag}
+            </Note>
+          )}
+        </View>
+      ))}
     </View>
-  );
-});
+  ),
+  (before, after) =>
+    before.cells.length === after.cells.length &&
+    before.cells.every((cell, index) => shallowEqual(cell, after.cells[index])),
+);
 
 /** Named figures side by side. They are set to the right, so that decimal points line up from row to row. */
 export function Facts({ facts, width = 76 }: { facts: readonly Fact[]; width?: number }) {
   const { fontScale } = useWindowDimensions();
-  return (
-    <View style={styles.facts}>
-      {facts.map((fact, index) => (
-        <Cell key={index} {...fact} width={width} fontScale={fontScale} />
-      ))}
-    </View>
-  );
+  const cells = facts.map(({ name, value, flag, double }) => {
+    const share = double ? 2 : 1;
+    // A figure moves to the next line whole, and is never broken.
+    return { name, flag, flexGrow: share, flexBasis: Math.max(share * width, value.length * FIGURE_WIDTH) * fontScale };
+  });
+  return <Cells cells={cells} fillings={facts.map(fact => fact.value)} />;
 }

@@ -1,4 +1,5 @@
 // The long section. The result's chart, the editor's and the report's are all this drawing.
+import { lruMemoize } from '@reduxjs/toolkit';
 import { COURSE } from '../../config/rules';
 import { topsOver, treadsOver } from '../foundation/lookup';
 import type { Result } from '../foundation/types';
@@ -57,34 +58,48 @@ function drawFoundation(sheet: Sheet, result: Result, camera: Camera, view: Span
   sheet.draw('concrete', between(top.end(), bottomLine));
 }
 
-/** In the pixels of the plot. Without `annotated` it is the bare shapes, for a small chart. */
-export function drawSection({ points, result }: Profile, camera: Camera, plot: Size, annotated: boolean): Layer {
-  const sheet = new Sheet(plot);
-  sheet.draw('grid', gridPath(camera, plot));
+function dotsPath(camera: Camera, ground: readonly Point[], plot: Size): string {
+  // Closer than this, dots would only thicken the line.
+  if (ground.length >= plot.width / 5) return '';
+  const radius = ground.length < plot.width / 14 ? 2.75 : 1.9;
+  const dots = thinOut(ground, point => xOf(camera, point.chainage), 3);
+  return dots.map(point => dot(xOf(camera, point.chainage), yOf(camera, point.level), radius)).join('');
+}
+
+/** All that no edit of the layout changes. The latest is kept. */
+const drawGround = lruMemoize((points: readonly Point[], camera: Camera, plot: Size, minDepth: Mm | null) => {
   const view = clipTo(extentOf(points), {
     from: chainageAt(camera, -BLEED),
     to: chainageAt(camera, plot.width + BLEED),
   });
-  if (!view) return sheet;
-
+  const grid = gridPath(camera, plot);
+  if (!view) return { grid, view };
   const ground = groundOver(points, view);
   const groundLine = traceGround(camera, ground);
   const foot = new Trace();
   addLevel(foot, camera, view, view.from, view.to, levelAt(camera, plot.height + BLEED));
-  sheet.draw('earth', between(groundLine, foot.end()));
-  if (result) drawFoundation(sheet, result, camera, view, groundLine);
-  if (result && annotated) sheet.draw('minDepth', polyline(traceGround(camera, ground, result.job.minDepth)));
-  sheet.draw('ground', polyline(groundLine));
+  return {
+    grid,
+    view,
+    groundLine,
+    earth: between(groundLine, foot.end()),
+    surface: polyline(groundLine),
+    cover: minDepth === null ? '' : polyline(traceGround(camera, ground, minDepth)),
+    dots: dotsPath(camera, ground, plot),
+  };
+});
 
-  // Closer than this, dots would only thicken the line.
-  if (ground.length < plot.width / 5) {
-    const radius = ground.length < plot.width / 14 ? 2.75 : 1.9;
-    const dots = thinOut(ground, point => xOf(camera, point.chainage), 3);
-    sheet.draw(
-      'points',
-      dots.map(point => dot(xOf(camera, point.chainage), yOf(camera, point.level), radius)).join(''),
-    );
-  }
-  if (result && annotated) annotate(sheet, result, camera, view);
+/** In the pixels of the plot. Without `annotated` it is the bare shapes, for a small chart. */
+export function drawSection({ points, result }: Profile, camera: Camera, plot: Size, annotated: boolean): Layer {
+  const sheet = new Sheet(plot);
+  const ground = drawGround(points, camera, plot, result && annotated ? result.job.minDepth : null);
+  sheet.draw('grid', ground.grid);
+  if (!ground.view) return sheet;
+  sheet.draw('earth', ground.earth);
+  if (result) drawFoundation(sheet, result, camera, ground.view, ground.groundLine);
+  sheet.draw('minDepth', ground.cover);
+  sheet.draw('ground', ground.surface);
+  sheet.draw('points', ground.dots);
+  if (result && annotated) annotate(sheet, result, camera, ground.view);
   return sheet;
 }

@@ -1,6 +1,6 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { withEdits } from '../foundation/calculate';
-import { stepIndexAt } from '../foundation/lookup';
+import { stepBeside, stepIndexAt } from '../foundation/lookup';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
@@ -95,6 +95,10 @@ export const selectResult = derive(
 );
 
 export const selectSelection = (state: State) => state.view.selection;
+
+/** The nearest step after the selection (1), or before it (-1). */
+export const selectStepBeside = (state: State, way: 1 | -1) =>
+  stepBeside(selectResult(state)?.steps ?? [], selectSelection(state)?.chainage ?? -1, way);
 
 /** The index of the selected step, or -1. */
 export const selectSelectedStep = derive([selectResult, selectSelection], (result, selection) =>

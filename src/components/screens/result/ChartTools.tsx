@@ -1,15 +1,14 @@
 import { memo, useState, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
-import { stepBeside } from '../../../core/foundation/lookup';
 import { extentOf } from '../../../core/ground/line';
-import { selectJob, selectSelection } from '../../../core/store/selectors';
+import { selectJob, selectStepBeside } from '../../../core/store/selectors';
 import type { ChartControls } from '../../chart/Chart';
 import { Button, IconButton } from '../../ui/Button';
 import { box } from '../../ui/theme';
 import { ChainageSheet } from '../shared/ChainageSheet';
-import { useAppSelector } from '../shared/hooks';
-import { useFromResult, type GoTo } from './panel';
+import { useAppSelector, useAppStore } from '../shared/hooks';
+import type { GoTo } from './panel';
 
 const styles = StyleSheet.create({
   tools: { flexDirection: 'row', justifyContent: 'space-between' },
@@ -20,12 +19,13 @@ const WAYS = { previous: { way: -1, label: 'Previous step' }, next: { way: 1, la
 
 function WalkButton({ icon, onGoTo }: { icon: keyof typeof WAYS; onGoTo: GoTo }) {
   const { way, label } = WAYS[icon];
-  const target = useFromResult(
-    ({ steps }, state) => stepBeside(steps, selectSelection(state)?.chainage ?? -1, way)?.chainage,
-  );
-  return (
-    <IconButton icon={icon} label={label} disabled={target === undefined} onPress={() => onGoTo(target!, 'step')} />
-  );
+  const store = useAppStore();
+  const atEnd = useAppSelector(state => !selectStepBeside(state, way));
+  const walk = () => {
+    const step = selectStepBeside(store.getState(), way);
+    if (step) onGoTo(step.chainage, 'step');
+  };
+  return <IconButton icon={icon} label={label} disabled={atEnd} onPress={walk} />;
 }
 
 function ChainageButton({ onGoTo }: { onGoTo: GoTo }) {

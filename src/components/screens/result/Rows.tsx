@@ -6,6 +6,10 @@ import { List, type ListRef } from '../../ui/List';
 /** Rows off screen are redrawn with every edit too, so few are kept ready. */
 const DRAW_DISTANCE = 60;
 
+/** The head is an item, because the list would fill the room of a header with rows that cannot be seen. */
+const HEAD = -1;
+const typeOf = (item: number) => (item === HEAD ? 'head' : 'row');
+
 interface Props {
   count: number;
   renderRow(index: number): ReactElement;
@@ -16,14 +20,16 @@ interface Props {
 
 const Numbered = memo(function Numbered({ count, renderRow, head, shown = -1 }: Props) {
   const list = useRef<ListRef<number>>(null);
-  const indices = useMemo(() => range(count), [count]);
-  const renderItem = useCallback<ListRenderItem<number>>(({ item }) => renderRow(item), [renderRow]);
-  useEffect(() => {
-    if (shown >= 0) void list.current?.scrollToIndex({ index: shown });
-  }, [shown]);
-  return (
-    <List ref={list} data={indices} renderItem={renderItem} drawDistance={DRAW_DISTANCE} ListHeaderComponent={head} />
+  const first = head ? HEAD : 0;
+  const indices = useMemo(() => range(first, count), [first, count]);
+  const renderItem = useCallback<ListRenderItem<number>>(
+    ({ item }) => (item === HEAD ? head! : renderRow(item)),
+    [head, renderRow],
   );
+  useEffect(() => {
+    if (shown >= 0) void list.current?.scrollToIndex({ index: shown - first });
+  }, [shown, first]);
+  return <List ref={list} data={indices} renderItem={renderItem} drawDistance={DRAW_DISTANCE} getItemType={typeOf} />;
 });
 
 /** Virtualised rows that each read their own figures at once, so the list itself can catch up a frame later. */

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ComponentType } from 'react';
+import { useCallback, useMemo, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../../config/theme';
 import type { Result } from '../../../core/foundation/types';
@@ -8,6 +8,7 @@ import { selectResult, selectRun } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { Touch } from '../../ui/Button';
 import { Facts, type Fact } from '../../ui/Facts';
+import { Blank, stencil } from '../../ui/Stencil';
 import { Note, Text, type Tone } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useAppSelector, useAppStore } from '../shared/hooks';
@@ -23,16 +24,13 @@ const styles = StyleSheet.create({
 
 const FACT_WIDTH = 66;
 
-interface TitleProps {
+interface Entry {
   /** Small words before the title. */
   lead?: string;
   title: string;
   /** Stands opposite the title. */
   aside?: string;
   asideTone?: Tone;
-}
-
-interface Entry extends TitleProps {
   facts?: Fact[];
   /** Named levels, which are shown as staff readings once the level is set up. */
   staff?: [name: string, level: Mm][];
@@ -50,21 +48,23 @@ export interface TableKind {
   selectSelected?(state: State): number;
 }
 
-const Title = memo(function Title({ lead, title, aside, asideTone }: TitleProps) {
-  return (
-    <View style={styles.title}>
-      {lead && <Note>{lead}</Note>}
-      <Text type="strong" style={box.shrink}>
-        {title}
+const Title = stencil(({ hasLead, hasAside, asideTone }: { hasLead: boolean; hasAside: boolean; asideTone?: Tone }) => (
+  <View style={styles.title}>
+    {hasLead && (
+      <Note>
+        <Blank number={0} />
+      </Note>
+    )}
+    <Text type="strong" style={box.shrink}>
+      <Blank number={1} />
+    </Text>
+    {hasAside && (
+      <Text type="strong" tone={asideTone} style={styles.aside}>
+        <Blank number={2} />
       </Text>
-      {aside && (
-        <Text type="strong" tone={asideTone} style={styles.aside}>
-          {aside}
-        </Text>
-      )}
-    </View>
-  );
-});
+    )}
+  </View>
+));
 
 interface RowProps {
   kind: TableKind;
@@ -75,10 +75,10 @@ function Figures({ kind, index, selected }: RowProps & { selected: boolean }) {
   const result = useResult();
   const collimation = useCollimation();
   if (!result || index >= kind.count(result)) return null;
-  const { facts, staff, text, note, ...title } = kind.entry(result, index, selected);
+  const { lead, title, aside, asideTone, facts, staff, text, note } = kind.entry(result, index, selected);
   return (
     <>
-      <Title {...title} />
+      <Title hasLead={!!lead} hasAside={!!aside} asideTone={asideTone} fillings={[lead, title, aside]} />
       {facts && <Facts facts={facts} width={FACT_WIDTH} />}
       {staff && collimation !== null && <Facts facts={staffFacts(collimation, staff)} width={2 * FACT_WIDTH} />}
       {text ? <Text type="note">{text}</Text> : null}
