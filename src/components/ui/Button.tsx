@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
@@ -28,6 +28,9 @@ const useStyles = themed(palette => ({
   disabled: { opacity: 0.4 },
 }));
 
+/** A phone lets a press linger (ms). So must a browser, or it draws the release first and keeps the edit waiting. */
+const LINGER = Platform.select({ web: { delayPressOut: 60 } });
+
 interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: ViewStyle;
@@ -41,6 +44,7 @@ export function Touch({ style, pressedStyle, disabled, ...props }: TouchProps) {
     <Pressable
       role="button"
       disabled={disabled}
+      {...LINGER}
       {...props}
       style={({ pressed }) => [
         styles.target,

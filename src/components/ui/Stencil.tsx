@@ -1,5 +1,6 @@
 // An edit changes figures and seldom the views round them, and drawing those again would be most of its cost.
-import { createContext, memo, use, type FunctionComponent, type ReactNode } from 'react';
+import { createContext, memo, use, useRef, type FunctionComponent, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 
 const Fillings = createContext<readonly ReactNode[]>([]);
 
@@ -13,8 +14,10 @@ export function stencil<Props extends object>(
 ) {
   const Frame: FunctionComponent<Props> = memo(frame, isSame);
   return function Stencil({ fillings, ...props }: Props & { fillings: readonly ReactNode[] }) {
+    const kept = useRef(fillings);
+    if (!shallowEqual(kept.current, fillings)) kept.current = fillings;
     return (
-      <Fillings value={fillings}>
+      <Fillings value={kept.current}>
         <Frame {...(props as Props)} />
       </Fillings>
     );

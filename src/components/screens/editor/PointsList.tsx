@@ -79,6 +79,9 @@ function useScrollToSummons(list: RefObject<ListRef<string> | null>): void {
   }, [list, store]);
 }
 
+/** About a row. Each one kept ready off screen adds to the cost of a keystroke's frame. */
+const DRAW_DISTANCE = 120;
+
 const keyOf = (id: string) => id;
 
 export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): void }) {
@@ -101,6 +104,7 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
         ref={list}
         data={ids}
         keyExtractor={keyOf}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderRow}
         renderScrollComponent={ScrollClearOfKeyboard}
         ListHeaderComponent={
