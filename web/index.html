@@ -30,6 +30,12 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      /* A change within a screen then lays out that screen alone, and not the dozen views round it. */
+      #root main {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
     </style>
   </head>
   <body>
