@@ -1,6 +1,7 @@
 import type { Job } from '../model/job';
 import type { LayoutKind } from '../model/records';
 import type { Task } from '../model/task';
+import { segmentsOf } from './concrete';
 import { NO_EDITS } from './edits';
 import { evaluate } from './evaluate';
 import { solve } from './solver/solve';
@@ -9,7 +10,7 @@ import type { Edits, Result } from './types';
 export function* calculate(job: Job, kind: LayoutKind, edits: Edits = NO_EDITS): Task<Result> {
   const layout = yield* solve(job, kind);
   yield 1;
-  return evaluate(job, kind, layout, edits);
+  return evaluate(job, kind, segmentsOf(layout, job.thickness), edits);
 }
 
 export const hasEdits = ({ nudgeOffset, removedStepIds }: Edits): boolean =>

@@ -2,7 +2,10 @@
 import type { Job, Span } from '../model/job';
 import type { Mm } from '../model/units';
 import { overlapFor } from './overlap';
-import type { ConcreteTop, Segment, Step } from './types';
+import type { ConcreteTop, Layout, Segment, Step } from './types';
+
+export const segmentsOf = (layout: Layout, thickness: Mm): Segment[] =>
+  layout.map(({ startCh, endCh, bottomLevel }) => ({ startCh, endCh, bottomLevel, topLevel: bottomLevel + thickness }));
 
 /** From the riser to the end of the overlap, which lies on the lower side. */
 export const stepSpan = ({ chainage, overlap, direction }: Step): Span =>

@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { bisector, least } from 'd3-array';
 import { COURSE } from '../../config/rules';
 import { formatMetres, type Mm } from '../model/units';
 import type { Edits, Layout, Segment, Tread } from './types';
@@ -18,26 +18,32 @@ function findStep(treads: Layout, id: string): number {
 }
 
 /** Merges the two treads at the lower level, with any neighbour that is then level with them. */
-function removeStep(treads: Tread[], after: number): void {
-  const bottomLevel = Math.min(treads[after - 1].bottomLevel, treads[after].bottomLevel);
+function removeStep(treads: Segment[], after: number): void {
+  const { bottomLevel, topLevel } = least(treads.slice(after - 1, after + 1), tread => tread.bottomLevel)!;
   const first = treads[after - 2]?.bottomLevel === bottomLevel ? after - 2 : after - 1;
   const last = treads[after + 1]?.bottomLevel === bottomLevel ? after + 1 : after;
-  treads.splice(first, last - first + 1, { startCh: treads[first].startCh, endCh: treads[last].endCh, bottomLevel });
+  treads.splice(first, last - first + 1, {
+    startCh: treads[first].startCh,
+    endCh: treads[last].endCh,
+    bottomLevel,
+    topLevel,
+  });
 }
 
 /** The user's removals in the order made, then the nudge. Nothing is repaired: the checks report what an edit breaks. */
-export function applyEdits(layout: Layout, { nudgeOffset, removedStepIds }: Edits, thickness: Mm): Segment[] {
-  const treads = layout.slice();
+export function applyEdits(solved: readonly Segment[], { nudgeOffset, removedStepIds }: Edits): Segment[] {
+  const segments = solved.slice();
   for (const id of removedStepIds) {
-    const after = findStep(treads, id);
-    if (after > 0) removeStep(treads, after);
+    const after = findStep(segments, id);
+    if (after > 0) removeStep(segments, after);
   }
+  if (nudgeOffset === 0) return segments;
   const rise = nudgeOffset * COURSE;
-  return treads.map(({ startCh, endCh, bottomLevel }) => ({
+  return segments.map(({ startCh, endCh, bottomLevel, topLevel }) => ({
     startCh,
     endCh,
     bottomLevel: bottomLevel + rise,
-    topLevel: bottomLevel + rise + thickness,
+    topLevel: topLevel + rise,
   }));
 }
 

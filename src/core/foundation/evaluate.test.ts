@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { finish } from '../model/task';
 import { calculate, withEdits } from './calculate';
+import { segmentsOf } from './concrete';
 import { NO_EDITS, stepId } from './edits';
 import { evaluate } from './evaluate';
 import { collimationOf, coursingTo, spotAt, staffReading, topsAlong } from './settingOut';
@@ -26,7 +27,8 @@ function judged(treads, changes = {}, edits = {}) {
     endCh: treads[index + 1]?.[0] ?? 10_000,
     bottomLevel,
   }));
-  return evaluate(jobOn(FLAT, changes), 'follow', layout, { ...NO_EDITS, ...edits });
+  const job = jobOn(FLAT, changes);
+  return evaluate(job, 'follow', segmentsOf(layout, job.thickness), { ...NO_EDITS, ...edits });
 }
 
 const SHAPE = { slopes: 5, slopeLength: 3000, slopeRise: 600, marks: 2 };
@@ -195,7 +197,12 @@ describe('the concrete', () => {
   });
 
   test('dig counts only what is below the ground', () => {
-    const result = evaluate(SLOPE, 'follow', [{ startCh: 0, endCh: 10_000, bottomLevel: 9500 }], NO_EDITS);
+    const result = evaluate(
+      SLOPE,
+      'follow',
+      [{ startCh: 0, endCh: 10_000, bottomLevel: 9500, topLevel: 9725 }],
+      NO_EDITS,
+    );
     expect(result).toMatchObject({ volumeDig: 0.75, avgDepth: 0 });
   });
 });

@@ -10,7 +10,7 @@ import { shapeConcrete } from './concrete';
 import { applyEdits, staleRemovals } from './edits';
 import { measure } from './quantities';
 import { reliefAlong } from './relief';
-import type { Built, Edits, Layout, Result, Warning } from './types';
+import type { Built, Edits, Result, Segment, Warning } from './types';
 
 /** In order of gravity, which is the order of the warnings. */
 const runChecks = (built: Built): Verdict[] =>
@@ -42,12 +42,12 @@ const warnOfStaleRemoval = (id: string): Warning => ({
 export function evaluate(
   job: Job,
   layoutKind: LayoutKind,
-  layout: Layout,
+  solved: readonly Segment[],
   edits: Edits,
   known?: Built['relief'],
 ): Result {
-  const stale = staleRemovals(layout, edits);
-  const segments = applyEdits(layout, edits, job.thickness);
+  const stale = staleRemovals(solved, edits);
+  const segments = applyEdits(solved, edits);
   const { steps, tops } = shapeConcrete(segments, job);
   const built: Built = {
     job,

@@ -1,5 +1,7 @@
+import { range } from 'd3-array';
 import { LIMITS } from '../../config/limits';
 import type { Point } from '../model/job';
+import { sameItems } from '../model/lists';
 import { readChainage, readEntry } from '../model/numbers';
 import { refuse } from '../model/reading';
 import type { GroundPoint } from '../model/records';
@@ -21,28 +23,53 @@ export interface Ground {
 export const TOO_FEW_POINTS = refuse('A run needs at least two points.', true);
 export const TOO_MANY_POINTS = `A run can have ${formatCount(LIMITS.points)} points at most.`;
 
-// Rows are immutable, so a keystroke in a long survey reads only the row that it changed.
-const readings = new WeakMap<GroundRow, RowReading>();
+// Rows are immutable, so each is read once, wherever an insertion moves it.
+const readingsByRow = new WeakMap<GroundRow, RowReading>();
 
 export function readRow(row: GroundRow): RowReading {
-  let reading = readings.get(row);
+  let reading = readingsByRow.get(row);
   if (!reading) {
     reading = {
       chainage: readChainage(row.chainage),
       entry: readEntry(row.inputValue, row.inputMode),
       blank: row.chainage.trim() === '' && /^\s*-?\s*$/.test(row.inputValue),
     };
-    readings.set(row, reading);
+    readingsByRow.set(row, reading);
   }
   return reading;
 }
 
 const isPoint = (outcome: Point | RowRefusals): outcome is Point => 'level' in outcome;
 
-/** A keystroke changes one row of up to 20,000, so each call takes over what it can from the last. */
-let last = { rows: [] as readonly GroundRow[], readings: [] as RowReading[], resolved: [] as (Point | null)[] };
+/** Some rows that follow each other, as they were walked. */
+interface Leg {
+  rows: readonly GroundRow[];
+  readings: RowReading[];
+  before: Traverse;
+  after: Traverse;
+  resolved: (Point | null)[];
+  refusals: [offset: number, RowRefusals][];
+}
 
-const isSame = (a: Point, b: Point | null | undefined): b is Point => a.level === b?.level && a.chainage === b.chainage;
+const ROWS_IN_A_LEG = 200;
+
+/** A keystroke changes one row of up to 20,000, so each call takes over the legs that it can from the last. */
+let lastLegs: Leg[] = [];
+
+function walk(rows: readonly GroundRow[], traverse: Traverse, known: Leg | undefined): Leg {
+  const isKnown = known !== undefined && sameItems(known.rows, rows);
+  if (isKnown && known.refusals.length === 0 && traverse.skip(known.before, known.after)) return known;
+  const readings = isKnown ? known.readings : rows.map(readRow);
+  const before = traverse.copy();
+  const refusals: Leg['refusals'] = [];
+  const resolved = readings.map((reading, offset) => {
+    const outcome = reading.blank ? null : traverse.advance(reading);
+    if (outcome === null || isPoint(outcome)) return outcome;
+    refusals.push([offset, outcome]);
+    return null;
+  });
+  return { rows, readings, before, after: traverse.copy(), resolved, refusals };
+}
 
 /** Turns typed rows into the ground profile. A wholly blank row is passed over. */
 export function resolveGround(rows: readonly GroundRow[]): Ground {
@@ -51,16 +78,12 @@ export function resolveGround(rows: readonly GroundRow[]): Ground {
   }
   const traverse = new Traverse();
   const refusals = new Map<number, RowRefusals>();
-  const readings = new Array<RowReading>(rows.length);
-  const resolved = new Array<Point | null>(rows.length).fill(null);
-  for (let index = 0; index < rows.length; index++) {
-    readings[index] = rows[index] === last.rows[index] ? last.readings[index] : readRow(rows[index]);
-    const outcome = readings[index].blank ? null : traverse.advance(readings[index]);
-    if (outcome === null) continue;
-    if (!isPoint(outcome)) refusals.set(index, outcome);
-    else resolved[index] = isSame(outcome, last.resolved[index]) ? last.resolved[index] : outcome;
-  }
-  last = { rows, readings, resolved };
+  lastLegs = range(0, rows.length, ROWS_IN_A_LEG).map((first, number) => {
+    const leg = walk(rows.slice(first, first + ROWS_IN_A_LEG), traverse, lastLegs[number]);
+    for (const [offset, refusal] of leg.refusals) refusals.set(first + offset, refusal);
+    return leg;
+  });
+  const resolved = ([] as Leg['resolved']).concat(...lastLegs.map(leg => leg.resolved));
 
   const points = resolved.includes(null) ? resolved.filter(point => point !== null) : (resolved as Point[]);
   if (refusals.size === 0 && points.length < 2) {

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { LIMITS, RANGES } from '../../config/limits';
 import type { Point } from '../model/job';
 import type { Entry } from '../model/numbers';
@@ -22,6 +23,11 @@ const FINE = 1_000_000;
 /** The rise over a length, in fine units. */
 const riseOver = (length: Mm, { mode, thousandths }: Entry): number =>
   mode === 'grade' ? (thousandths * length * FINE) / 100_000 : roundHalfUp((length * 1000 * FINE) / thousandths);
+
+/** One chainage that is too great refuses every row after it, in the same words. */
+const mustPass = lruMemoize((chainage: Mm) =>
+  refuse(`Chainages must increase. Enter more than ${formatMetres(chainage)}.`),
+);
 
 /** Walks the rows in order. It holds what the next row is measured from. */
 export class Traverse {
@@ -52,6 +58,24 @@ export class Traverse {
     return { chainage: at, level };
   }
 
+  copy(): Traverse {
+    return Object.assign(new Traverse(), this);
+  }
+
+  /** Passes over rows that took another walk from `before` to `after` unrefused, if they would do the same for this. */
+  skip(before: Traverse, after: Traverse): boolean {
+    const riseAndFall = this.riseAndFall + after.riseAndFall - before.riseAndFall;
+    const isInStep =
+      this.start === before.start &&
+      this.chainage === before.chainage &&
+      this.fineLevel === before.fineLevel &&
+      this.lastLevel === before.lastLevel &&
+      this.isFirst === before.isFirst;
+    if (!isInStep || riseAndFall > LIMITS.totalRiseAndFall) return false;
+    Object.assign(this, after, { riseAndFall });
+    return true;
+  }
+
   /** The level that this row would have if it came next. */
   levelOf({ chainage, entry }: RowReading): Mm | null {
     const fineLevel = chainage.ok && entry.ok ? this.fineLevelAt(chainage.value, entry.value) : null;
@@ -65,9 +89,7 @@ export class Traverse {
   }
 
   private refuseChainage(chainage: Mm): Refusal | undefined {
-    if (this.chainage !== null && chainage <= this.chainage) {
-      return refuse(`Chainages must increase. Enter more than ${formatMetres(this.chainage)}.`);
-    }
+    if (this.chainage !== null && chainage <= this.chainage) return mustPass(this.chainage);
     if (this.start !== null && chainage - this.start > LIMITS.runLength) {
       return refuse(`A run can be ${LIMITS.runLength / 1e6} km long at most. Split it into shorter runs.`);
     }

@@ -1,4 +1,5 @@
 import type { Rows } from '../ground/rowEdits';
+import { differingParts } from '../model/lists';
 import type { Project, Report, Run, Settings } from '../model/records';
 import type { Services } from '../services';
 import type { PointChanges } from '../storage/repositories';
@@ -7,14 +8,9 @@ import { Outbox } from './outbox';
 
 /** Rows are immutable, so whatever is the same object is unchanged. */
 function changesBetween(stored: Rows, rows: Rows): PointChanges {
-  const shorter = Math.min(stored.length, rows.length);
-  let head = 0;
-  while (head < shorter && stored[head] === rows[head]) head++;
-  let tail = 0;
-  while (tail < shorter - head && stored[stored.length - 1 - tail] === rows[rows.length - 1 - tail]) tail++;
-
-  const gone = new Map(stored.slice(head, stored.length - tail).map(row => [row.id, row]));
-  const saved = rows.slice(head, rows.length - tail).filter(row => {
+  const [before, after] = differingParts(stored, rows);
+  const gone = new Map(before.map(row => [row.id, row]));
+  const saved = after.filter(row => {
     const changed = gone.get(row.id) !== row;
     gone.delete(row.id);
     return changed;

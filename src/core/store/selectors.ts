@@ -5,6 +5,7 @@ import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
 import type { Rows } from '../ground/rowEdits';
+import { differingParts, sameItems } from '../model/lists';
 import type { Run } from '../model/records';
 import type { Draft } from './draft';
 import type { State } from './state';
@@ -12,10 +13,7 @@ import type { State } from './state';
 // Only the latest value is kept. The default cache would hold a whole result for every entry in the undo history.
 const derive = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize }).withTypes<State>();
 
-const sameValues = <Value extends object>(a: Value, b: Value): boolean => {
-  const [first, second] = [Object.values(a), Object.values(b)];
-  return first.length === second.length && first.every((value, index) => value === second[index]);
-};
+const sameValues = (a: object, b: object) => sameItems(Object.values(a), Object.values(b));
 const keepIfSame = { memoizeOptions: { resultEqualityCheck: sameValues } };
 
 /** Only the screens of an open run ask for it. */
@@ -32,10 +30,15 @@ export const isKept = (state: State, { id, projectId }: Run): boolean =>
 /** The worked example belongs to no project. */
 export const selectOpenProject = (state: State) => selectProject(state, selectRun(state).projectId);
 
+const idsOf = (rows: Rows) => rows.map(row => row.id);
+
 /** Typing changes a row but not its id, so it leaves the list of rows alone. */
 const indexRows = lruMemoize(
-  (rows: Rows) => ({ ids: rows.map(row => row.id), indices: new Map(rows.map((row, index) => [row.id, index])) }),
-  (a: Rows, b: Rows) => a.length === b.length && a.every((row, index) => row === b[index] || row.id === b[index].id),
+  (rows: Rows) => ({ ids: idsOf(rows), indices: new Map(rows.map((row, index) => [row.id, index])) }),
+  (a: Rows, b: Rows) => {
+    const [before, after] = differingParts(a, b);
+    return sameItems(idsOf(before), idsOf(after));
+  },
 );
 const selectRowIndex = derive([selectRows], indexRows);
 

@@ -1,6 +1,7 @@
 import { LAYOUTS } from '../../../config/rules';
 import type { Job } from '../../model/job';
 import type { LayoutKind } from '../../model/records';
+import { segmentsOf } from '../concrete';
 import { evaluate } from '../evaluate';
 import type { CheckId, Layout } from '../types';
 
@@ -10,7 +11,10 @@ const RULES: CheckId[] = ['cover', 'height', 'spacing', 'deeper', 'keepClear', '
 /** The names of the rules that a layout breaks: those the checker reports, and those that only the solver must keep. */
 export function brokenRules(job: Job, kind: LayoutKind, layout: Layout): string[] {
   const { heightUnit, shortestSegment } = LAYOUTS[kind];
-  const { checks, steps } = evaluate(job, kind, layout, { nudgeOffset: 0, removedStepIds: [] });
+  const { checks, steps } = evaluate(job, kind, segmentsOf(layout, job.thickness), {
+    nudgeOffset: 0,
+    removedStepIds: [],
+  });
   const joints = [job.points[0].chainage, ...layout.map(tread => tread.endCh)];
   const kept = {
     ...Object.fromEntries(checks.filter(({ id }) => RULES.includes(id)).map(({ id, passed }) => [id, passed])),
