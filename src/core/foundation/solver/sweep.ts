@@ -9,6 +9,9 @@ import { beats, type Solution } from './trail';
 /** In shelves and steps. The slowest of them, with the highest steps down a cliff, takes about 0.2 ms without a JIT. */
 const WORK_PER_PAUSE = 8;
 
+/** A drop forced by ground this far ahead is in a flight as steep as can be, which leaves its early pieces little chance. */
+const FAR_AHEAD: Mm = 50_000;
+
 /** The courses on which the run may start and end. */
 export interface EndCourses {
   lowest: number;
@@ -91,7 +94,7 @@ export function* sweep(
         const { earliest, latest } = shelf.dropRanges[d];
         if (earliest > latest) continue;
         const curve = afterStep(readyFor(drops[d], shelf, earliest, latest), drops[d], price, latest);
-        summarise(curve, piecesKept);
+        summarise(curve, shelf.to - latest > FAR_AHEAD ? Math.ceil(piecesKept / 4) : piecesKept);
         arrive(open[open.length + drops[d].rise], drops[d], curve);
         if (++work % WORK_PER_PAUSE === 0) yield progress;
       }
