@@ -22,3 +22,18 @@ test('users’ text stays text, in the page and in the chart', () => {
     expect(html).toContain(place);
   expect(html).toContain('It does not choose the depth or the width for a soil or a load');
 });
+
+test('each sheet of a long run marks the failures that lie on it', () => {
+  const ground = [
+    [0, 10_000],
+    [90_000, 10_000],
+    [95_000, 9990],
+    [100_000, 10_000],
+  ];
+  const result = finish(calculate(jobOn(ground, { minDepth: 915 }), 'fewer', { nudgeOffset: 1, removedStepIds: [] }));
+  const html = finish(
+    writeReport({ projectName: 'Plot', reference: '', runName: 'Wall', date: '2027-01-06T12:00:00' }, result),
+  );
+  const sheets = html.split('<h2>Long section, Ch').slice(1);
+  expect(sheets.map(sheet => sheet.includes('>Shallow</text>'))).toEqual([false, false, false, true]);
+});

@@ -1,8 +1,8 @@
-import { range } from 'd3-array';
+import { bisectRight, range } from 'd3-array';
 import { escape } from 'html-escaper';
 import { COURSE, LAYOUTS } from '../../config/rules';
 import { courseRow, datumName, describeMark, digRow, stepRow, summaryRows } from '../foundation/tables';
-import type { Result } from '../foundation/types';
+import type { Result, Warning } from '../foundation/types';
 import { extentOf } from '../ground/line';
 import { markTitle, usersMarks } from '../ground/marks';
 import { formatMoment } from '../model/dates';
@@ -143,11 +143,29 @@ function sheetSpans({ from, to }: Span): Span[] {
   return count < 2 ? [] : range(from, to, length).map(start => ({ from: start, to: start + length }));
 }
 
+/** For each sheet, its own and its neighbours', which show in its margins. So no sheet searches the whole run's. */
+function warningsNear(spans: readonly Span[], warnings: readonly Warning[]): Warning[][] {
+  const near = spans.map((): Warning[] => []);
+  const starts = spans.map(span => span.from);
+  for (const warning of warnings) {
+    if (warning.chainage === null) continue;
+    const next = bisectRight(starts, warning.chainage);
+    for (const sheet of near.slice(Math.max(0, next - 2), next + 1)) sheet.push(warning);
+  }
+  return near;
+}
+
 function* writeChartSheets(pages: Pages, result: Result): Generator<void> {
   const run = extentOf(result.job.points);
-  for (const span of sheetSpans(run)) {
+  const spans = sheetSpans(run);
+  const warnings = warningsNear(spans, result.warnings);
+  for (const [index, span] of spans.entries()) {
     const title = `Long section, ${atChainage(span.from)} to ${formatMetres(Math.min(span.to, run.to))}`;
-    pages.titledBlock(title, chartSvg(result, span, { width: BODY.width, height: 288 }), 288);
+    pages.titledBlock(
+      title,
+      chartSvg({ ...result, warnings: warnings[index] }, span, { width: BODY.width, height: 288 }),
+      288,
+    );
     yield;
   }
 }
