@@ -1,6 +1,6 @@
 import type { Job } from '../model/job';
 import type { LayoutKind } from '../model/records';
-import type { Task } from '../model/task';
+import { finish, type Task } from '../model/task';
 import { segmentsOf } from './concrete';
 import { NO_EDITS } from './edits';
 import { evaluate } from './evaluate';
@@ -10,7 +10,7 @@ import type { Edits, Result } from './types';
 export function* calculate(job: Job, kind: LayoutKind, edits: Edits = NO_EDITS): Task<Result> {
   const layout = yield* solve(job, kind);
   yield 1;
-  return evaluate(job, kind, segmentsOf(layout, job.thickness), edits);
+  return yield* evaluate(job, kind, segmentsOf(layout, job.thickness), edits);
 }
 
 export const hasEdits = ({ nudgeOffset, removedStepIds }: Edits): boolean =>
@@ -18,4 +18,6 @@ export const hasEdits = ({ nudgeOffset, removedStepIds }: Edits): boolean =>
 
 /** Applies edits to a result that has none, without solving again. */
 export const withEdits = (optimal: Result, edits: Edits): Result =>
-  hasEdits(edits) ? evaluate(optimal.job, optimal.layoutKind, optimal.segments, edits, optimal.relief) : optimal;
+  hasEdits(edits)
+    ? finish(evaluate(optimal.job, optimal.layoutKind, optimal.segments, edits, optimal.relief))
+    : optimal;

@@ -1,8 +1,9 @@
 // The shape of the concrete that a trench bottom calls for.
 import type { Job, Span } from '../model/job';
+import type { Task } from '../model/task';
 import type { Mm } from '../model/units';
 import { overlapFor } from './overlap';
-import type { ConcreteTop, Layout, Segment, Step } from './types';
+import type { Built, ConcreteTop, Layout, Segment, Step } from './types';
 
 export const segmentsOf = (layout: Layout, thickness: Mm): Segment[] =>
   layout.map(({ startCh, endCh, bottomLevel }) => ({ startCh, endCh, bottomLevel, topLevel: bottomLevel + thickness }));
@@ -77,9 +78,14 @@ function placeShutters(steps: readonly Step[], tops: readonly ConcreteTop[], clo
   }
 }
 
-export function shapeConcrete(segments: readonly Segment[], { thickness, closed }: Job) {
+export function* shapeConcrete(
+  segments: readonly Segment[],
+  { thickness, closed }: Job,
+): Task<Pick<Built, 'steps' | 'tops'>> {
   const steps = segments.slice(1).map((after, index) => stepBetween(segments[index], after, thickness));
+  yield 1;
   const tops = topsOf(segments, steps);
+  yield 1;
   placeShutters(steps, tops, closed);
   return { steps, tops };
 }

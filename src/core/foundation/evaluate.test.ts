@@ -28,7 +28,7 @@ function judged(treads, changes = {}, edits = {}) {
     bottomLevel,
   }));
   const job = jobOn(FLAT, changes);
-  return evaluate(job, 'follow', segmentsOf(layout, job.thickness), { ...NO_EDITS, ...edits });
+  return finish(evaluate(job, 'follow', segmentsOf(layout, job.thickness), { ...NO_EDITS, ...edits }));
 }
 
 const SHAPE = { slopes: 5, slopeLength: 3000, slopeRise: 600, marks: 2 };
@@ -197,12 +197,8 @@ describe('the concrete', () => {
   });
 
   test('dig counts only what is below the ground', () => {
-    const result = evaluate(
-      SLOPE,
-      'follow',
-      [{ startCh: 0, endCh: 10_000, bottomLevel: 9500, topLevel: 9725 }],
-      NO_EDITS,
-    );
+    const segment = { startCh: 0, endCh: 10_000, bottomLevel: 9500, topLevel: 9725 };
+    const result = finish(evaluate(SLOPE, 'follow', [segment], NO_EDITS));
     expect(result).toMatchObject({ volumeDig: 0.75, avgDepth: 0 });
   });
 });

@@ -1,6 +1,7 @@
 import { difference } from 'd3-array';
 import type { Job } from '../model/job';
 import type { LayoutKind } from '../model/records';
+import type { Task } from '../model/task';
 import { checkAboveFfl, checkAboveGround, checkGauge } from './checks/concreteTop';
 import { checkCover, checkDeepTrench, checkFrost } from './checks/depths';
 import type { Verdict } from './checks/judge';
@@ -12,21 +13,20 @@ import { measure } from './quantities';
 import { reliefAlong } from './relief';
 import type { Built, Edits, Result, Segment, Warning } from './types';
 
-/** In order of gravity, which is the order of the warnings. */
-const runChecks = (built: Built): Verdict[] =>
-  [
-    checkCover(built),
-    checkHeight(built),
-    checkSpacing(built),
-    checkDeeper(built),
-    checkKeepClear(built),
-    built.job.closed ? checkClosed(built) : null,
-    checkFrost(built),
-    checkDeepTrench(built),
-    checkAboveGround(built),
-    built.job.datumMode === 'ffl' ? checkAboveFfl(built) : null,
-    checkGauge(built),
-  ].filter(verdict => verdict !== null);
+/** In order of gravity, which is the order of the warnings. One that does not apply to the job gives null. */
+const CHECKS: ((built: Built) => Verdict | null)[] = [
+  checkCover,
+  checkHeight,
+  checkSpacing,
+  checkDeeper,
+  checkKeepClear,
+  built => (built.job.closed ? checkClosed(built) : null),
+  checkFrost,
+  checkDeepTrench,
+  checkAboveGround,
+  built => (built.job.datumMode === 'ffl' ? checkAboveFfl(built) : null),
+  checkGauge,
+];
 
 const warnOfStaleRemoval = (id: string): Warning => ({
   cause: 'staleRemoval',
@@ -39,29 +39,27 @@ const warnOfStaleRemoval = (id: string): Warning => ({
  * Everything that follows from a solved layout and the user's edits. It never solves again.
  * The relief of another result of the same job saves walking the ground again.
  */
-export function evaluate(
+export function* evaluate(
   job: Job,
   layoutKind: LayoutKind,
   solved: readonly Segment[],
   edits: Edits,
   known?: Built['relief'],
-): Result {
+): Task<Result> {
   const stale = staleRemovals(solved, edits);
+  const applied = { nudgeOffset: edits.nudgeOffset, removedStepIds: [...difference(edits.removedStepIds, stale)] };
   const segments = applyEdits(solved, edits);
-  const { steps, tops } = shapeConcrete(segments, job);
-  const built: Built = {
-    job,
-    layoutKind,
-    edits: { nudgeOffset: edits.nudgeOffset, removedStepIds: [...difference(edits.removedStepIds, stale)] },
-    segments,
-    steps,
-    tops,
-    relief: {
-      ofSegments: reliefAlong(job.points, segments, segment => segment.endCh, known?.ofSegments),
-      ofTops: reliefAlong(job.points, tops, top => top.to, known?.ofTops),
-    },
-  };
-  const verdicts = runChecks(built);
+  const { steps, tops } = yield* shapeConcrete(segments, job);
+  const ofSegments = reliefAlong(job.points, segments, segment => segment.endCh, known?.ofSegments);
+  yield 1;
+  const ofTops = reliefAlong(job.points, tops, top => top.to, known?.ofTops);
+  const built: Built = { job, layoutKind, edits: applied, segments, steps, tops, relief: { ofSegments, ofTops } };
+  const verdicts: Verdict[] = [];
+  for (const check of CHECKS) {
+    yield 1;
+    const verdict = check(built);
+    if (verdict) verdicts.push(verdict);
+  }
   return {
     ...built,
     ...measure(built),

@@ -39,7 +39,7 @@ export function reliefAlong<Length>(
     if (near < known.length && known[near].from === from && known[near].to === to) {
       reliefs[index] = known[near];
     } else {
-      while (points[straight].chainage <= from) straight++;
+      while (straight < points.length - 1 && points[straight].chainage <= from) straight++;
       reliefs[index] = reliefOver(points, from, to, straight);
     }
     from = to;

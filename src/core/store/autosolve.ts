@@ -15,10 +15,10 @@ export const SHORT_RUN = 200;
 const TYPING_PAUSE = 300;
 
 /** Gives a function to call after each change. It solves the chosen layout, then the others, until the input changes. */
-export function createAutosolver(dispatch: Dispatch, getState: () => State): () => void {
+export function createAutosolver(dispatch: Dispatch, getState: () => State): (isTyping: boolean) => void {
   let wanted: { job: Job | null; kind: LayoutKind } | null = null;
 
-  async function solveInTurn(job: Job, chosen: LayoutKind, isWanted: () => boolean): Promise<void> {
+  async function solveInTurn(job: Job, chosen: LayoutKind, isTyping: boolean, isWanted: () => boolean): Promise<void> {
     if (getState().solved.job !== job) dispatch(solvingBegan(job));
     const showProgress = (progress: number) => {
       const percent = Math.floor(progress * 100);
@@ -28,7 +28,7 @@ export function createAutosolver(dispatch: Dispatch, getState: () => State): () 
       if (getState().solved.results[kind] || !canBuild(kind, job.maxStep)) continue;
       const task = calculate(job, kind);
       const first = kind === chosen && job.points.length <= SHORT_RUN ? runSlice(task) : null;
-      if (!first) await pause(TYPING_PAUSE);
+      if (!first && (isTyping || kind !== chosen)) await pause(TYPING_PAUSE);
       const result = first?.done
         ? first.value
         : await finishInSlices(task, isWanted, kind === chosen ? showProgress : undefined);
@@ -37,13 +37,15 @@ export function createAutosolver(dispatch: Dispatch, getState: () => State): () 
     }
   }
 
-  return () => {
+  return isTyping => {
     const state = getState();
     if (!state.draft.present) return;
     const request = { job: selectJob(state), kind: selectLayoutKind(state) };
     if (request.job === wanted?.job && request.kind === wanted.kind) return;
     wanted = request;
     if (!request.job) return;
-    solveInTurn(request.job, request.kind, () => wanted === request).catch(fault => dispatch(solvingFailed(fault)));
+    solveInTurn(request.job, request.kind, isTyping, () => wanted === request).catch(fault =>
+      dispatch(solvingFailed(fault)),
+    );
   };
 }

@@ -90,6 +90,18 @@ test('a long calculation is dropped when the input changes', async () => {
   expect([...seen]).toEqual([undefined, selectJob(getState())]);
 });
 
+test('a long run waits for typing to pause before it is solved, and waits for nothing else', async () => {
+  const { dispatch, getState } = await startApp();
+  const isSolvedAfter = async (action, milliseconds) => {
+    dispatch(action);
+    await jest.advanceTimersByTimeAsync(milliseconds);
+    return selectResult(getState()) !== null;
+  };
+  expect(await isSolvedAfter(importPoints(wavy(500), 'replace'), 10)).toBe(true);
+  expect(await isSolvedAfter(typeInCell(valueCell(getState(), 3), '49'), 290)).toBe(false);
+  expect(await isSolvedAfter(typeInCell(valueCell(getState(), 3), '49.5'), 310)).toBe(true);
+});
+
 test('every way past the free limits offers the upgrade and changes nothing', async () => {
   const { dispatch, getState, projectId } = await startApp();
   const { library, draft } = getState();

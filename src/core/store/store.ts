@@ -2,7 +2,7 @@ import { configureStore, type Middleware } from '@reduxjs/toolkit';
 import { now } from '../model/identity';
 import type { Services } from '../services';
 import { createAutosolver } from './autosolve';
-import { draftOpened } from './draft';
+import { draftEdited, draftOpened } from './draft';
 import { library } from './library';
 import { notifyOnce } from './notifyOnce';
 import { Saver } from './saver';
@@ -25,7 +25,7 @@ const followDraft =
         saver.saveRun({ run, rows: after.rows }, before.rows);
         dispatch(library.actions.runChanged(run));
       }
-      autosolve();
+      autosolve(draftEdited.match(action) && action.payload.typing !== undefined);
       return outcome;
     };
   };

@@ -1,7 +1,9 @@
 import { LAYOUTS } from '../../../config/rules';
 import type { Job } from '../../model/job';
 import type { LayoutKind } from '../../model/records';
+import { finish } from '../../model/task';
 import { segmentsOf } from '../concrete';
+import { NO_EDITS } from '../edits';
 import { evaluate } from '../evaluate';
 import type { CheckId, Layout } from '../types';
 
@@ -11,10 +13,7 @@ const RULES: CheckId[] = ['cover', 'height', 'spacing', 'deeper', 'keepClear', '
 /** The names of the rules that a layout breaks: those the checker reports, and those that only the solver must keep. */
 export function brokenRules(job: Job, kind: LayoutKind, layout: Layout): string[] {
   const { heightUnit, shortestSegment } = LAYOUTS[kind];
-  const { checks, steps } = evaluate(job, kind, segmentsOf(layout, job.thickness), {
-    nudgeOffset: 0,
-    removedStepIds: [],
-  });
+  const { checks, steps } = finish(evaluate(job, kind, segmentsOf(layout, job.thickness), NO_EDITS));
   const joints = [job.points[0].chainage, ...layout.map(tread => tread.endCh)];
   const kept = {
     ...Object.fromEntries(checks.filter(({ id }) => RULES.includes(id)).map(({ id, passed }) => [id, passed])),
