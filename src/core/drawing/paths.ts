@@ -1,6 +1,15 @@
 // SVG path data, in pixels.
 
-const xy = (x: number, y: number): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+const TENTHS = ['', '.1', '.2', '.3', '.4', '.5', '.6', '.7', '.8', '.9'];
+
+/** To a tenth of a pixel. Whole numbers are much quicker to write than fractions. */
+function pixels(value: number): string {
+  const tenths = Math.round(value * 10);
+  const size = Math.abs(tenths);
+  return `${tenths < 0 ? '-' : ''}${Math.floor(size / 10)}${TENTHS[size % 10]}`;
+}
+
+const xy = (x: number, y: number): string => `${pixels(x)} ${pixels(y)}`;
 
 export const line = (x0: number, y0: number, x1: number, y1: number): string => `M${xy(x0, y0)}L${xy(x1, y1)}`;
 

@@ -13,6 +13,8 @@ import type { State } from './state';
 export const SHORT_RUN = 200;
 /** Work that the next keystroke would throw away waits this long (ms). */
 const TYPING_PAUSE = 300;
+/** Drawing the progress after every slice would take longer than the work (ms). */
+const PROGRESS_EVERY = 250;
 
 /** Gives a function to call after each change. It solves the chosen layout, then the others, until the input changes. */
 export function createAutosolver(dispatch: Dispatch, getState: () => State): (isTyping: boolean) => void {
@@ -20,15 +22,18 @@ export function createAutosolver(dispatch: Dispatch, getState: () => State): (is
 
   async function solveInTurn(job: Job, chosen: LayoutKind, isTyping: boolean, isWanted: () => boolean): Promise<void> {
     if (getState().solved.job !== job) dispatch(solvingBegan(job));
+    let shownAt = Date.now();
     const showProgress = (progress: number) => {
-      const percent = Math.floor(progress * 100);
-      if (percent !== getState().solved.progress) dispatch(solvingProgressed(percent));
+      if (Date.now() - shownAt < PROGRESS_EVERY) return;
+      shownAt = Date.now();
+      dispatch(solvingProgressed(Math.floor(progress * 100)));
     };
+    let typingPause: Promise<void> | undefined;
     for (const kind of new Set([chosen, ...LAYOUT_KINDS])) {
       if (getState().solved.results[kind] || !canBuild(kind, job.maxStep)) continue;
       const task = calculate(job, kind);
       const first = kind === chosen && job.points.length <= SHORT_RUN ? runSlice(task) : null;
-      if (!first && (isTyping || kind !== chosen)) await pause(TYPING_PAUSE);
+      if (!first && (isTyping || kind !== chosen)) await (typingPause ??= pause(TYPING_PAUSE));
       const result = first?.done
         ? first.value
         : await finishInSlices(task, isWanted, kind === chosen ? showProgress : undefined);
