@@ -91,3 +91,23 @@ test('a very long run has no more nodes than a short one', async ({ app, page })
   expect(await app.chart().locator('svg *').count()).toBeLessThan(60);
   expect(await page.locator('[data-testid^=step-], [data-testid^=point-]').count()).toBeLessThan(40);
 });
+
+test('a removed step can be put back, though not by a double tap, and the walk goes on from it', async ({
+  app,
+  page,
+}) => {
+  await calculateSlope(app);
+  await app.tap('Nudge down');
+  await app.tap('Next step');
+  await app.tap('Next step');
+  await app.button('Remove step').dblclick();
+  await expect(app.part('inspector')).toContainText('Ch 1.500Step removed');
+  await expect(app.chart()).toHaveAccessibleName(/12 steps/);
+  await page.waitForTimeout(400);
+  await app.tap('Put back');
+  await expect(app.chart()).toHaveAccessibleName(/13 steps/);
+  await page.waitForTimeout(400);
+  await app.tap('Remove step');
+  await app.tap('Next step');
+  await expect(app.part('inspector')).toContainText('Ch 2.250Step 2, down 0.075');
+});

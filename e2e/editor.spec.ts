@@ -131,3 +131,15 @@ test('20,000 points are virtualised, with a jump to a chainage', async ({ app, p
   await app.actOnPoint('15,001', 'Insert a point after');
   await expect(app.text('A run can have 20,000 points at most.')).toBeVisible();
 });
+
+test('the editor catches up with what was undone while it was covered', async ({ app }) => {
+  await app.type('10', '10', '9');
+  await app.calculate();
+  await app.tap('Edit run');
+  await app.field('Point 2 level').fill('8');
+  await app.calculate();
+  await app.tap('Undo');
+  await app.tap('Edit run');
+  await expect(app.field('Point 2 level')).toHaveValue('9.000');
+  await expect(app.chart()).toHaveAccessibleName(/13 steps/);
+});

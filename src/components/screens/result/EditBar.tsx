@@ -86,7 +86,7 @@ function EffectLine() {
   if (effect === null && !hasEdits(edits)) return null;
   return (
     <View style={[box.tightRow, rules.panel]}>
-      {/* On the left, away from where Remove step was a moment ago. */}
+      {/* On the left, because this line comes in where Remove step was a moment ago. */}
       {hasEdits(edits) && <ResetButton />}
       <Note role="status" tone="ink" style={styles.words}>
         {effect ?? `${countOf(removed, 'step')} removed${edits.nudgeOffset === 0 ? '' : ', nudged'}`}

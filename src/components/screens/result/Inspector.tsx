@@ -1,13 +1,13 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACE } from '../../../config/theme';
+import { DOUBLE_TAP, SPACE } from '../../../config/theme';
 import { stepId } from '../../../core/foundation/edits';
 import { spotAt } from '../../../core/foundation/settingOut';
 import { stepRow } from '../../../core/foundation/tables';
 import type { Mark } from '../../../core/model/records';
-import { formatMetres } from '../../../core/model/units';
+import { formatMetres, type Mm } from '../../../core/model/units';
 import { atChainage } from '../../../core/model/words';
-import { removeStep } from '../../../core/store/actions/layout';
+import { removeStep, restoreStep } from '../../../core/store/actions/layout';
 import { selectSelectedStep, selectSelection } from '../../../core/store/selectors';
 import { selected } from '../../../core/store/view';
 import { Button, IconButton } from '../../ui/Button';
@@ -36,24 +36,33 @@ const ClearButton = memo(function ClearButton() {
   return <IconButton icon="close" label="Clear the selection" onPress={() => dispatch(selected(null))} />;
 });
 
-function StepInspector() {
+function StepButton({ id, isRemoved }: { id: string; isRemoved: boolean }) {
   const dispatch = useAppDispatch();
-  const row = useFromResult((result, state) => {
-    const index = selectSelectedStep(state);
-    return result.steps[index] && { ...stepRow(result, index), id: stepId(result.steps[index].chainage) };
-  });
-  if (!row) return null;
-  const remove = () => {
-    dispatch(selected(null));
-    dispatch(removeStep(row.id));
+  const lastPress = useRef(0);
+  const press = () => {
+    // The second half of a double tap must not undo the first.
+    if (Date.now() - lastPress.current < DOUBLE_TAP) return;
+    lastPress.current = Date.now();
+    dispatch(isRemoved ? restoreStep(id) : removeStep(id));
   };
+  return <Button label={isRemoved ? 'Put back' : 'Remove step'} kind="plain" onPress={press} />;
+}
+
+/** It stays when its step is removed, so that nothing moves under the thumb and the walk goes on from here. */
+function StepInspector({ chainage }: { chainage: Mm }) {
+  const words = useFromResult((result, state) => {
+    const index = selectSelectedStep(state);
+    if (index < 0) return null;
+    const { number, direction, height } = stepRow(result, index);
+    return `Step ${number}, ${direction} ${height}`;
+  });
   return (
     <View style={[box.tightRow, styles.title]}>
       <View style={box.fill}>
-        <Text type="label">{`Ch ${row.chainage}`}</Text>
-        <Note>{`Step ${row.number}, ${row.direction} ${row.height}`}</Note>
+        <Text type="label">{atChainage(chainage)}</Text>
+        <Note>{words ?? 'Step removed'}</Note>
       </View>
-      <Button label="Remove step" kind="plain" onPress={remove} />
+      <StepButton key={chainage} id={stepId(chainage)} isRemoved={!words} />
       <ClearButton />
     </View>
   );
@@ -104,14 +113,19 @@ function SpotInspector({ slim, onMark }: Props) {
   );
 }
 
-/** The selected step, or the figures at the selected chainage. A step that has gone leaves its chainage. */
+/** The selected step, or the figures at the selected chainage. A step that the layout never had leaves its chainage. */
 export function Inspector(props: Props) {
   const rules = useRules();
-  const kind = useFromResult((_, state) => selectSelection(state) && (selectSelectedStep(state) < 0 ? 'spot' : 'step'));
-  if (!kind) return null;
+  const shown = useFromResult(({ edits }, state) => {
+    const selection = selectSelection(state);
+    if (!selection) return null;
+    const wasRemoved = selection.kind === 'step' && edits.removedStepIds.includes(stepId(selection.chainage));
+    return { step: wasRemoved || selectSelectedStep(state) >= 0 ? selection.chainage : null };
+  });
+  if (!shown) return null;
   return (
     <View testID="inspector" style={[box.shrink, rules.selected, !props.slim && rules.above]}>
-      {kind === 'spot' ? <SpotInspector {...props} /> : <StepInspector />}
+      {shown.step === null ? <SpotInspector {...props} /> : <StepInspector chainage={shown.step} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE, TOUCH } from '../../../config/theme';
+import { DOUBLE_TAP, SPACE, TOUCH } from '../../../config/theme';
 import { flushSaves } from '../../../core/store/actions/account';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/Button';
@@ -11,9 +11,6 @@ import { box, themed, useRules } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { ScrollClearOfKeyboard, useIsCramped } from './keyboard';
-
-/** A second tap meant for the last screen's button must not press this one's (ms). */
-const DOUBLE_TAP = 400;
 
 const useStyles = themed(palette => ({
   screen: { flex: 1, backgroundColor: palette.paper },
@@ -58,6 +55,7 @@ function SaveFailure() {
   return failed && <Banner severity="danger" text="Could not save, retry" onPress={() => dispatch(flushSaves())} />;
 }
 
+/** A second tap meant for the last screen's button must not press this one's. */
 function StickyFooter({ inset, children }: { inset: number; children: ReactNode }) {
   const styles = useStyles();
   const [isNew, setIsNew] = useState(true);

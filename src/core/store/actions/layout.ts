@@ -26,6 +26,11 @@ export const removeStep =
   (dispatch, getState) =>
     dispatch(editRun({ removedStepIds: [...selectRun(getState()).removedStepIds, id] }));
 
+export const restoreStep =
+  (id: string): Thunk =>
+  (dispatch, getState) =>
+    dispatch(editRun({ removedStepIds: selectRun(getState()).removedStepIds.filter(other => other !== id) }));
+
 export const resetToOptimal = (): Thunk => (dispatch, getState) => {
   if (hasEdits(selectRun(getState()))) dispatch(editRun({ nudgeOffset: 0, removedStepIds: [] }));
 };
