@@ -5,7 +5,7 @@ import { summariseParameters, type ParameterName } from '../../../core/ground/pa
 import { editRun } from '../../../core/store/actions/edit';
 import { chooseDatumMode, chooseLayout } from '../../../core/store/actions/layout';
 import { fieldLeft, handEmptied } from '../../../core/store/hand';
-import { selectRun } from '../../../core/store/selectors';
+import { selectLayoutKind, selectRun } from '../../../core/store/selectors';
 import { Button, Touch } from '../../ui/Button';
 import { LabelledChoice } from '../../ui/Choice';
 import { Icon } from '../../ui/Icon';
@@ -33,48 +33,65 @@ const DATUM_MODES = [
 
 const LAYOUT_OPTIONS = LAYOUT_KINDS.map(kind => ({ value: kind, label: LAYOUTS[kind].name }));
 
-function RunParameters({ summoned, onNewDatum }: { summoned?: ParameterName; onNewDatum(): void }) {
+function DatumChoice({ onNewDatum }: { onNewDatum(): void }) {
   const dispatch = useAppDispatch();
-  const run = useAppSelector(selectRun);
-  const [renaming, setRenaming] = useState(false);
   return (
-    <View style={box.form}>
-      <LabelledChoice
-        label="Course to"
-        options={DATUM_MODES}
-        value={run.datumMode}
-        onChange={mode => dispatch(chooseDatumMode(mode)) && onNewDatum()}
-      />
-      <ParameterFields
-        parameters={run}
-        layout={run.layout}
-        datumLabel={run.datumMode === 'ffl' ? 'Finished floor level' : 'Datum level'}
-        summoned={summoned}
-        onChange={(name, text, typing) => dispatch(editRun({ [name]: text }, typing ? name : undefined))}
-        onLeave={() => dispatch(fieldLeft())}
-      />
-      <LabelledChoice
-        label="Layout"
-        options={LAYOUT_OPTIONS}
-        value={run.layout}
-        onChange={kind => dispatch(chooseLayout(kind))}
-      />
-      <Button label="Rename run" icon="rename" onPress={() => setRenaming(true)} />
-      {renaming && (
-        <RenameSheet
-          name={run.name}
-          onRename={name => dispatch(editRun({ name }))}
-          onClose={() => setRenaming(false)}
-        />
-      )}
-    </View>
+    <LabelledChoice
+      label="Course to"
+      options={DATUM_MODES}
+      value={useAppSelector(state => selectRun(state).datumMode)}
+      onChange={mode => dispatch(chooseDatumMode(mode)) && onNewDatum()}
+    />
   );
 }
 
+function RunParameters({ summoned }: { summoned?: ParameterName }) {
+  const dispatch = useAppDispatch();
+  const run = useAppSelector(selectRun);
+  return (
+    <ParameterFields
+      parameters={run}
+      layout={run.layout}
+      datumLabel={run.datumMode === 'ffl' ? 'Finished floor level' : 'Datum level'}
+      summoned={summoned}
+      onChange={(name, text, typing) => dispatch(editRun({ [name]: text }, typing ? name : undefined))}
+      onLeave={() => dispatch(fieldLeft())}
+    />
+  );
+}
+
+function LayoutChoice() {
+  const dispatch = useAppDispatch();
+  return (
+    <LabelledChoice
+      label="Layout"
+      options={LAYOUT_OPTIONS}
+      value={useAppSelector(selectLayoutKind)}
+      onChange={kind => dispatch(chooseLayout(kind))}
+    />
+  );
+}
+
+function Rename() {
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(state => selectRun(state).name);
+  const [renaming, setRenaming] = useState(false);
+  return (
+    <>
+      <Button label="Rename run" icon="rename" onPress={() => setRenaming(true)} />
+      {renaming && (
+        <RenameSheet name={current} onRename={name => dispatch(editRun({ name }))} onClose={() => setRenaming(false)} />
+      )}
+    </>
+  );
+}
+
+const InBrief = () => useAppSelector(state => summariseParameters(selectRun(state)));
+
+/** Each part reads its own value from the store, so that a keystroke redraws only what it changed. */
 export function ParametersFold({ fold, onFold }: { fold: Fold; onFold(fold: Fold): void }) {
   const dispatch = useAppDispatch();
   const rules = useRules();
-  const summary = useAppSelector(state => summariseParameters(selectRun(state)));
   const toggle = () => {
     dispatch(handEmptied());
     onFold({ open: !fold.open });
@@ -84,16 +101,19 @@ export function ParametersFold({ fold, onFold }: { fold: Fold; onFold(fold: Fold
       <Touch aria-expanded={fold.open} onPress={toggle} style={[box.row, box.bar, rules.panel]}>
         <View style={box.fill}>
           <Text type="label">Parameters</Text>
-          <Note numberOfLines={1}>{summary}</Note>
+          <Note numberOfLines={1}>
+            <InBrief />
+          </Note>
         </View>
         <Icon name={fold.open ? 'fold' : 'unfold'} />
       </Touch>
       {fold.open && (
-        <RunParameters
-          key={fold.visit}
-          summoned={fold.summoned}
-          onNewDatum={() => onFold(summon('datumLevel')(fold))}
-        />
+        <View key={fold.visit} style={box.form}>
+          <DatumChoice onNewDatum={() => onFold(summon('datumLevel')(fold))} />
+          <RunParameters summoned={fold.summoned} />
+          <LayoutChoice />
+          <Rename />
+        </View>
       )}
     </View>
   );

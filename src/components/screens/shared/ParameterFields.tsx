@@ -1,12 +1,78 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { USUAL_DEPTHS, USUAL_THICKNESSES } from '../../../config/defaults';
 import { readParameters, shiftMaxStep, understoodParameter, type ParameterName } from '../../../core/ground/parameters';
+import { refuse, type Refusal } from '../../../core/model/reading';
 import type { LayoutKind, Parameters } from '../../../core/model/records';
 import { Button, IconButton } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import { Field } from '../../ui/Field';
+import { Field, type FieldProps } from '../../ui/Field';
 import { box } from '../../ui/theme';
 import { ParameterDiagram } from './ParameterDiagram';
+
+/** `typing` is false for a value chosen with one tap. */
+type OnChange = (name: ParameterName, text: string | null, typing: boolean) => void;
+
+interface OneProps
+  extends Pick<FieldProps, 'label' | 'value' | 'hint' | 'signed' | 'style' | 'children'>, Partial<Omit<Refusal, 'ok'>> {
+  name: ParameterName;
+  isSummoned: boolean;
+  onChange: OnChange;
+  onLeave(name: ParameterName): void;
+}
+
+// Each part takes plain values, so that a keystroke redraws its own field and not the form.
+const One = memo(function One({ name, isSummoned, error, unfinished, onChange, onLeave, ...props }: OneProps) {
+  return (
+    <Field
+      {...props}
+      numeric
+      insist={isSummoned}
+      autoFocus={isSummoned}
+      unit={name === 'wastagePct' ? '%' : 'm'}
+      refusal={error === undefined ? undefined : refuse(error, unfinished)}
+      onChangeText={text => onChange(name, text, true)}
+      onLeave={() => onLeave(name)}
+    />
+  );
+});
+
+const USUAL = {
+  minDepth: { label: 'Usual depths', values: USUAL_DEPTHS },
+  thickness: { label: 'Usual thicknesses', values: USUAL_THICKNESSES },
+};
+
+interface UsualProps {
+  name: keyof typeof USUAL;
+  value: string | null;
+  onChange: OnChange;
+}
+
+const Usual = memo(function Usual({ name, value, onChange }: UsualProps) {
+  const { label, values } = USUAL[name];
+  const options = values.map(usual => ({ value: usual, label: usual }));
+  return <Choice label={label} options={options} value={value} onChange={text => onChange(name, text, false)} />;
+});
+
+interface MaxStepProps extends Omit<OneProps, 'hint'> {
+  follows: boolean;
+  lower: string | null;
+  higher: string | null;
+}
+
+const MaxStep = memo(function MaxStep({ follows, lower, higher, ...props }: MaxStepProps) {
+  const choose = (text: string | null) => () => props.onChange('maxStep', text, false);
+  return (
+    <>
+      <One {...props} hint={follows ? 'Follows the thickness until you set it.' : undefined}>
+        <IconButton icon="subtract" label="One course lower" kind="outline" disabled={!lower} onPress={choose(lower)} />
+        <IconButton icon="add" label="One course higher" kind="outline" disabled={!higher} onPress={choose(higher)} />
+      </One>
+      {!follows && <Button label="Follow the thickness" onPress={choose(null)} />}
+    </>
+  );
+});
 
 interface Props {
   parameters: Parameters;
@@ -14,68 +80,56 @@ interface Props {
   datumLabel: string;
   /** The field that should take the keyboard. */
   summoned?: ParameterName | null;
-  /** `typing` is false for a value chosen with one tap. */
-  onChange(name: ParameterName, text: string | null, typing: boolean): void;
+  onChange: OnChange;
   onLeave?(): void;
 }
 
-const asOptions = (values: string[]) => values.map(value => ({ value, label: value }));
-
 /** For a run, and for the defaults. */
-export function ParameterFields({ parameters, layout, datumLabel, summoned, onChange, onLeave }: Props) {
+export function ParameterFields({ parameters, layout, datumLabel, summoned, ...handlers }: Props) {
   const { refusals } = readParameters(parameters, layout);
-  const follows = parameters.maxStep === null;
-  const field = (name: ParameterName, label: string) => ({
-    label,
-    numeric: true,
-    insist: name === summoned,
-    autoFocus: name === summoned,
-    unit: name === 'wastagePct' ? '%' : 'm',
-    value: parameters[name] ?? understoodParameter(parameters, name),
-    refusal: refusals[name],
-    onChangeText: (text: string) => onChange(name, text, true),
-    onLeave: () => {
-      if (parameters[name] !== null) onChange(name, understoodParameter(parameters, name), true);
-      onLeave?.();
-    },
+  const onChange = useLatestCallback(handlers.onChange);
+  const onLeave = useLatestCallback((name: ParameterName) => {
+    if (parameters[name] !== null) onChange(name, understoodParameter(parameters, name), true);
+    handlers.onLeave?.();
   });
-  const usual = (name: ParameterName, label: string, values: string[]) => (
-    <Choice
-      label={label}
-      options={asOptions(values)}
-      value={understoodParameter(parameters, name)}
-      onChange={text => onChange(name, text, false)}
-    />
-  );
-  const shift = (courses: number) => {
-    const shifted = shiftMaxStep(parameters, courses);
-    return { kind: 'outline', disabled: shifted === null, onPress: () => onChange('maxStep', shifted, false) } as const;
-  };
+  const field = (name: ParameterName, label: string) => ({
+    name,
+    label,
+    value: parameters[name] ?? understoodParameter(parameters, name),
+    error: refusals[name]?.error,
+    unfinished: refusals[name]?.unfinished,
+    isSummoned: name === summoned,
+    onChange,
+    onLeave,
+  });
+  const usual = (name: keyof typeof USUAL) => ({
+    name,
+    value: USUAL[name].values.find(value => value === understoodParameter(parameters, name)) ?? null,
+    onChange,
+  });
 
   return (
     <>
-      <Field {...field('datumLevel', datumLabel)} signed hint="Every trench bottom is whole courses from this level." />
+      <One {...field('datumLevel', datumLabel)} signed hint="Every trench bottom is whole courses from this level." />
       <ParameterDiagram />
       <View style={box.stack}>
-        <Field {...field('minDepth', 'Minimum depth')} hint="From the ground to the underside of the concrete." />
-        {usual('minDepth', 'Usual depths', USUAL_DEPTHS)}
+        <One {...field('minDepth', 'Minimum depth')} hint="From the ground to the underside of the concrete." />
+        <Usual {...usual('minDepth')} />
       </View>
       <View style={box.stack}>
-        <Field {...field('thickness', 'Thickness')} />
-        {usual('thickness', 'Usual thicknesses', USUAL_THICKNESSES)}
+        <One {...field('thickness', 'Thickness')} />
+        <Usual {...usual('thickness')} />
       </View>
       <View style={box.columns}>
-        <Field {...field('width', 'Width')} style={box.fill} />
-        <Field {...field('wastagePct', 'Wastage')} style={box.fill} />
+        <One {...field('width', 'Width')} style={box.fill} />
+        <One {...field('wastagePct', 'Wastage')} style={box.fill} />
       </View>
-      <Field
+      <MaxStep
         {...field('maxStep', 'Maximum step')}
-        hint={follows ? 'Follows the thickness until you set it.' : undefined}
-      >
-        <IconButton icon="subtract" label="One course lower" {...shift(-1)} />
-        <IconButton icon="add" label="One course higher" {...shift(1)} />
-      </Field>
-      {!follows && <Button label="Follow the thickness" onPress={() => onChange('maxStep', null, false)} />}
+        follows={parameters.maxStep === null}
+        lower={shiftMaxStep(parameters, -1)}
+        higher={shiftMaxStep(parameters, 1)}
+      />
     </>
   );
 }
