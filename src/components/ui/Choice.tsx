@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { RADIUS, SPACE } from '../../config/theme';
 import { Touch } from './Button';
 import { Note, Text } from './Text';
@@ -40,24 +42,37 @@ interface Props<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface RadioProps extends Option<string | number> {
+  chosen: boolean;
+  roomy?: boolean;
+  onChoose(value: string | number): void;
+}
+
+const Radio = memo(function Radio({ value, label, disabled, chosen, roomy, onChoose }: RadioProps) {
+  const styles = useStyles();
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      disabled={disabled}
+      onPress={() => onChoose(value)}
+      style={[styles.option, roomy && styles.roomy, chosen && styles.chosen]}
+    >
+      <Text type="label" tone={chosen ? 'accent' : 'softInk'} align="center">
+        {label}
+      </Text>
+    </Touch>
+  );
+});
+
 /** One of a few, all in view. */
 export function Choice<Value extends string | number>({ label, options, value, onChange, wraps, style }: Props<Value>) {
   const styles = useStyles();
+  const choose = useLatestCallback(onChange);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, wraps && styles.wrapping, style]}>
       {options.map(option => (
-        <Touch
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          disabled={option.disabled}
-          onPress={() => onChange(option.value)}
-          style={[styles.option, wraps && styles.roomy, option.value === value && styles.chosen]}
-        >
-          <Text type="label" tone={option.value === value ? 'accent' : 'softInk'} align="center">
-            {option.label}
-          </Text>
-        </Touch>
+        <Radio key={option.value} {...option} chosen={option.value === value} roomy={wraps} onChoose={choose} />
       ))}
     </View>
   );

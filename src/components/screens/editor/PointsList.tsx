@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { inMetres } from '../../../core/model/words';
@@ -98,6 +98,15 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
     ({ item }: ListRenderItemInfo<string>) => <PointRow key={item} id={item} onMenu={setMenuFor} />,
     [],
   );
+  const head = useMemo(
+    () => (
+      <>
+        <ParametersFold fold={fold} onFold={onFold} />
+        <TableHead />
+      </>
+    ),
+    [fold, onFold],
+  );
   return (
     <>
       <List
@@ -107,12 +116,7 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
         drawDistance={DRAW_DISTANCE}
         renderItem={renderRow}
         renderScrollComponent={ScrollClearOfKeyboard}
-        ListHeaderComponent={
-          <>
-            <ParametersFold fold={fold} onFold={onFold} />
-            <TableHead />
-          </>
-        }
+        ListHeaderComponent={head}
         ListFooterComponent={TableFoot}
       />
       {menuFor && <PointMenu id={menuFor} onClose={() => setMenuFor(null)} />}
