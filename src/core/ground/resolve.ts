@@ -1,7 +1,7 @@
 import { range } from 'd3-array';
 import { LIMITS } from '../../config/limits';
 import type { Point } from '../model/job';
-import { sameItems } from '../model/lists';
+import { sameItems, spliceBetween, spliced } from '../model/lists';
 import { readChainage, readEntry } from '../model/numbers';
 import { refuse } from '../model/reading';
 import type { GroundPoint } from '../model/records';
@@ -23,28 +23,27 @@ export interface Ground {
 export const TOO_FEW_POINTS = refuse('A run needs at least two points.', true);
 export const TOO_MANY_POINTS = `A run can have ${formatCount(LIMITS.points)} points at most.`;
 
-// Rows are immutable, so each is read once, wherever an insertion moves it.
-const readingsByRow = new WeakMap<GroundRow, RowReading>();
+export const readRow = (row: GroundRow): RowReading => ({
+  chainage: readChainage(row.chainage),
+  entry: readEntry(row.inputValue, row.inputMode),
+  blank: row.chainage.trim() === '' && /^\s*-?\s*$/.test(row.inputValue),
+});
 
-export function readRow(row: GroundRow): RowReading {
-  let reading = readingsByRow.get(row);
-  if (!reading) {
-    reading = {
-      chainage: readChainage(row.chainage),
-      entry: readEntry(row.inputValue, row.inputMode),
-      blank: row.chainage.trim() === '' && /^\s*-?\s*$/.test(row.inputValue),
-    };
-    readingsByRow.set(row, reading);
-  }
-  return reading;
+// An edit changes one row of up to 20,000, so each reading and each walk takes over what it can from the last.
+let lastRead = { rows: [] as readonly GroundRow[], readings: [] as readonly RowReading[] };
+let lastLegs: Leg[] = [];
+
+export function readRows(rows: readonly GroundRow[]): readonly RowReading[] {
+  const { start, removed, added } = spliceBetween(lastRead.rows, rows);
+  lastRead = { rows, readings: spliced(lastRead.readings, start, removed.length, added.map(readRow)) };
+  return lastRead.readings;
 }
 
 const isPoint = (outcome: Point | RowRefusals): outcome is Point => 'level' in outcome;
 
 /** Some rows that follow each other, as they were walked. */
 interface Leg {
-  rows: readonly GroundRow[];
-  readings: RowReading[];
+  readings: readonly RowReading[];
   before: Traverse;
   after: Traverse;
   resolved: (Point | null)[];
@@ -53,13 +52,10 @@ interface Leg {
 
 const ROWS_IN_A_LEG = 200;
 
-/** A keystroke changes one row of up to 20,000, so each call takes over the legs that it can from the last. */
-let lastLegs: Leg[] = [];
-
-function walk(rows: readonly GroundRow[], traverse: Traverse, known: Leg | undefined): Leg {
-  const isKnown = known !== undefined && sameItems(known.rows, rows);
-  if (isKnown && known.refusals.length === 0 && traverse.skip(known.before, known.after)) return known;
-  const readings = isKnown ? known.readings : rows.map(readRow);
+function walk(readings: readonly RowReading[], traverse: Traverse, known: Leg | undefined): Leg {
+  if (known?.refusals.length === 0 && sameItems(known.readings, readings) && traverse.skip(known.before, known.after)) {
+    return known;
+  }
   const before = traverse.copy();
   const refusals: Leg['refusals'] = [];
   const resolved = readings.map((reading, offset) => {
@@ -68,7 +64,7 @@ function walk(rows: readonly GroundRow[], traverse: Traverse, known: Leg | undef
     refusals.push([offset, outcome]);
     return null;
   });
-  return { rows, readings, before, after: traverse.copy(), resolved, refusals };
+  return { readings, before, after: traverse.copy(), resolved, refusals };
 }
 
 /** Turns typed rows into the ground profile. A wholly blank row is passed over. */
@@ -76,10 +72,11 @@ export function resolveGround(rows: readonly GroundRow[]): Ground {
   if (rows.length > LIMITS.points) {
     return { resolved: [], refusals: new Map([[LIMITS.points, { chainage: refuse(TOO_MANY_POINTS) }]]), points: null };
   }
+  const readings = readRows(rows);
   const traverse = new Traverse();
   const refusals = new Map<number, RowRefusals>();
   lastLegs = range(0, rows.length, ROWS_IN_A_LEG).map((first, number) => {
-    const leg = walk(rows.slice(first, first + ROWS_IN_A_LEG), traverse, lastLegs[number]);
+    const leg = walk(readings.slice(first, first + ROWS_IN_A_LEG), traverse, lastLegs[number]);
     for (const [offset, refusal] of leg.refusals) refusals.set(first + offset, refusal);
     return leg;
   });

@@ -1,11 +1,12 @@
 // Edits to the points table. Each gives new rows, and keeps every row that it did not change.
 import { newId } from '../model/identity';
 import type { Point } from '../model/job';
+import { spliced } from '../model/lists';
 import { formatEntry, type Entry } from '../model/numbers';
 import type { GroundPoint, InputMode } from '../model/records';
 import { formatMetres, roundHalfUp } from '../model/units';
 import { levelBetween } from './line';
-import { readRow, resolveGround, type GroundRow, type RowField } from './resolve';
+import { readRow, readRows, resolveGround, type GroundRow, type RowField } from './resolve';
 import { Traverse } from './traverse';
 
 export type Rows = readonly GroundPoint[];
@@ -55,18 +56,16 @@ export function understandField(rows: Rows, index: number, field: RowField): Row
 /** Any grade or ratio that would no longer give its point's level is replaced by that level. */
 function holdLevels(rows: Rows, wanted: readonly (Point | null)[]): Rows {
   const traverse = new Traverse();
+  const readings = readRows(rows);
   return rows.map((row, index) => {
-    if (readRow(row).blank) return row;
+    if (readings[index].blank) return row;
     const level = wanted[index]?.level;
-    const holds = level === undefined || traverse.levelOf(readRow(row)) === level;
+    const holds = level === undefined || traverse.levelOf(readings[index]) === level;
     const held: GroundPoint = holds ? row : { ...row, inputMode: 'level', inputValue: formatMetres(level) };
-    traverse.advance(readRow(held));
+    traverse.advance(holds ? readings[index] : readRow(held));
     return held;
   });
 }
-
-const spliced = <Item>(items: readonly Item[], index: number, removed: number, ...added: Item[]): Item[] =>
-  items.slice(0, index).concat(added, items.slice(index + removed));
 
 export function deleteRow(rows: Rows, index: number): Rows {
   const kept = holdLevels(spliced(rows, index, 1), spliced(resolveGround(rows).resolved, index, 1));
@@ -96,7 +95,7 @@ export function insertRowAfter(rows: Rows, index: number): Rows {
     order: Math.floor((before.order + after.order) / 2),
     corner: false,
   };
-  return holdLevels(spliced(rows, index + 1, 0, row), spliced(resolved, index + 1, 0, point));
+  return holdLevels(spliced(rows, index + 1, 0, [row]), spliced(resolved, index + 1, 0, [point]));
 }
 
 /** The nearest row before or after that is not blank. */

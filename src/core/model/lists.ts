@@ -1,4 +1,5 @@
-/** How many items at the start of two lists are the same objects. */
+// Items are immutable, so an edit to a long list is found by identity.
+
 function sharedStart(a: readonly unknown[], b: readonly unknown[]): number {
   if (a === b) return a.length;
   const shorter = Math.min(a.length, b.length);
@@ -10,13 +11,21 @@ function sharedStart(a: readonly unknown[], b: readonly unknown[]): number {
 export const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>
   a.length === b.length && sharedStart(a, b) === a.length;
 
-/** What is left of each list without the start and the end that they share. */
-export function differingParts<Item>(a: readonly Item[], b: readonly Item[]): [Item[], Item[]] {
-  const start = sharedStart(a, b);
-  let [endOfA, endOfB] = [a.length, b.length];
-  while (endOfA > start && endOfB > start && a[endOfA - 1] === b[endOfB - 1]) {
-    endOfA--;
-    endOfB--;
+/** The one splice that turns the first list into the second. */
+export function spliceBetween<Item>(before: readonly Item[], after: readonly Item[]) {
+  const start = sharedStart(before, after);
+  let [oldEnd, newEnd] = [before.length, after.length];
+  while (oldEnd > start && newEnd > start && before[oldEnd - 1] === after[newEnd - 1]) {
+    oldEnd--;
+    newEnd--;
   }
-  return [a.slice(start, endOfA), b.slice(start, endOfB)];
+  return { start, removed: before.slice(start, oldEnd), added: after.slice(start, newEnd) };
 }
+
+/** As `toSpliced`, which Hermes may lack. */
+export const spliced = <Item>(
+  items: readonly Item[],
+  start: number,
+  removed: number,
+  added: readonly Item[] = [],
+): Item[] => items.slice(0, start).concat(added, items.slice(start + removed));

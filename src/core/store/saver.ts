@@ -1,16 +1,15 @@
 import type { Rows } from '../ground/rowEdits';
-import { differingParts } from '../model/lists';
+import { spliceBetween } from '../model/lists';
 import type { Project, Report, Run, Settings } from '../model/records';
 import type { Services } from '../services';
 import type { PointChanges } from '../storage/repositories';
 import type { Draft } from './draft';
 import { Outbox } from './outbox';
 
-/** Rows are immutable, so whatever is the same object is unchanged. */
 function changesBetween(stored: Rows, rows: Rows): PointChanges {
-  const [before, after] = differingParts(stored, rows);
-  const gone = new Map(before.map(row => [row.id, row]));
-  const saved = after.filter(row => {
+  const { removed, added } = spliceBetween(stored, rows);
+  const gone = new Map(removed.map(row => [row.id, row]));
+  const saved = added.filter(row => {
     const changed = gone.get(row.id) !== row;
     gone.delete(row.id);
     return changed;

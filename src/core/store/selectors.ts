@@ -5,7 +5,7 @@ import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
 import type { Rows } from '../ground/rowEdits';
-import { differingParts, sameItems } from '../model/lists';
+import { sameItems, spliceBetween } from '../model/lists';
 import type { Run } from '../model/records';
 import type { Draft } from './draft';
 import type { State } from './state';
@@ -36,8 +36,8 @@ const idsOf = (rows: Rows) => rows.map(row => row.id);
 const indexRows = lruMemoize(
   (rows: Rows) => ({ ids: idsOf(rows), indices: new Map(rows.map((row, index) => [row.id, index])) }),
   (a: Rows, b: Rows) => {
-    const [before, after] = differingParts(a, b);
-    return sameItems(idsOf(before), idsOf(after));
+    const { removed, added } = spliceBetween(a, b);
+    return sameItems(idsOf(removed), idsOf(added));
   },
 );
 const selectRowIndex = derive([selectRows], indexRows);

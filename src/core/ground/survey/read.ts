@@ -2,7 +2,7 @@ import { LIMITS } from '../../../config/limits';
 import { formatEntry } from '../../model/numbers';
 import { formatMetres } from '../../model/units';
 import { formatCount } from '../../model/words';
-import { readRow, resolveGround, TOO_FEW_POINTS, TOO_MANY_POINTS, type GroundRow } from '../resolve';
+import { readRows, resolveGround, TOO_FEW_POINTS, TOO_MANY_POINTS, type GroundRow } from '../resolve';
 import { pickCells } from './cells';
 import { alongColumns, checkColumns, findColumns, nameOf } from './columns';
 import { isObstacle, rowObstacle, stopBefore } from './obstacle';
@@ -92,7 +92,8 @@ export function readSurvey(table: SurveyTable, choices: SurveyChoices, before: r
   if (isObstacle(columns)) return { ...unread, columns: null, obstacle: columns };
   if (!choices.columns) account.notes.push(...noteColumns(table, columns));
 
-  const earlier = before.filter(row => !readRow(row).blank);
+  const readings = readRows(before);
+  const earlier = before.filter((_, index) => !readings[index].blank);
   const profile = readProfile(table, columns, choices, earlier, account);
   account.leftOut.sort((a, b) => a.line - b.line);
   if (isObstacle(profile)) return { ...unread, columns, obstacle: profile };

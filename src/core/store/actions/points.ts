@@ -1,6 +1,6 @@
 // What the user does in the points table.
 import { LIMITS } from '../../../config/limits';
-import { readRow, TOO_MANY_POINTS, type GroundRow, type RowField } from '../../ground/resolve';
+import { readRow, readRows, TOO_MANY_POINTS, type GroundRow, type RowField } from '../../ground/resolve';
 import * as rowEdits from '../../ground/rowEdits';
 import type { Rows } from '../../ground/rowEdits';
 import { flipSign } from '../../model/numbers';
@@ -121,11 +121,8 @@ export const jumpToChainage =
   (wanted: Mm): Thunk =>
   (dispatch, getState) => {
     const rows = selectRows(getState());
-    const found = rows.find(row => {
-      const { chainage } = readRow(row);
-      return chainage.ok && chainage.value >= wanted;
-    });
-    dispatch(cellSummoned({ rowId: (found ?? rows[rows.length - 1]).id, field: 'inputValue' }));
+    const found = readRows(rows).findIndex(({ chainage }) => chainage.ok && chainage.value >= wanted);
+    dispatch(summonRow(found < 0 ? rows.length - 1 : found, 'inputValue'));
   };
 
 export const importPoints =
