@@ -27,7 +27,7 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
   useFocusEffect(
     useCallback(() => {
       let wanted = true;
-      void attempt('read this project', () => dispatch(runs ? summariseRuns(runs, () => wanted) : loadProject(id)));
+      void attempt('read this project', () => dispatch(runs ? summariseRuns(id, () => wanted) : loadProject(id)));
       return () => void (wanted = false);
     }, [attempt, dispatch, id, runs]),
   );

@@ -23,11 +23,12 @@ function* summariseEach(runs: Run[], rows: Rows[]): Task<Record<string, RunSumma
   return summaries;
 }
 
-/** Calculates those of the runs that have no summary, for as long as `isWanted` holds. */
+/** Calculates those of a project's runs that have no summary, for as long as `isWanted` holds. */
 export const summariseRuns =
-  (runs: readonly Run[], isWanted: () => boolean): Thunk<Promise<void>> =>
+  (projectId: string, isWanted: () => boolean): Thunk<Promise<void>> =>
   async (dispatch, getState, { saver }) => {
-    const missing = runs.filter(run => !getState().library.summaries[run.id]);
+    const { runs, summaries: known } = getState().library;
+    const missing = runs[projectId]?.filter(run => !known[run.id]) ?? [];
     for (let first = 0; first < missing.length; first += BATCH) {
       const batch = missing.slice(first, first + BATCH);
       const rows = await Promise.all(batch.map(run => saver.loadRows(run.id)));
