@@ -12,8 +12,8 @@ export function finish<Outcome>(task: Task<Outcome>): Outcome {
 /** Short enough to leave most of a frame for the interface. */
 const SLICE_MS = 8;
 
-export function runSlice<Outcome>(task: Task<Outcome>): IteratorResult<number, Outcome> {
-  const until = Date.now() + SLICE_MS;
+export function runSlice<Outcome>(task: Task<Outcome>, milliseconds = SLICE_MS): IteratorResult<number, Outcome> {
+  const until = Date.now() + milliseconds;
   let slice = task.next();
   while (!slice.done && Date.now() < until) slice = task.next();
   return slice;

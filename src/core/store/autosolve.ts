@@ -11,6 +11,8 @@ import type { State } from './state';
 
 /** Up to this many points, the first slice runs with the keystroke, so that the chart is redrawn once and whole. */
 export const SHORT_RUN = 200;
+/** About what it would cost to draw the chart a second time (ms). */
+const FIRST_SLICE = 25;
 /** Work that the next keystroke would throw away waits this long (ms). */
 const TYPING_PAUSE = 300;
 /** Drawing the progress after every slice would take longer than the work (ms). */
@@ -32,7 +34,7 @@ export function createAutosolver(dispatch: Dispatch, getState: () => State): (is
     for (const kind of new Set([chosen, ...LAYOUT_KINDS])) {
       if (getState().solved.results[kind] || !canBuild(kind, job.maxStep)) continue;
       const task = calculate(job, kind);
-      const first = kind === chosen && job.points.length <= SHORT_RUN ? runSlice(task) : null;
+      const first = kind === chosen && job.points.length <= SHORT_RUN ? runSlice(task, FIRST_SLICE) : null;
       if (!first && (isTyping || kind !== chosen)) await (typingPause ??= pause(TYPING_PAUSE));
       const result = first?.done
         ? first.value
