@@ -48,7 +48,7 @@ function StepButton({ id, isRemoved }: { id: string; isRemoved: boolean }) {
   return <Button label={isRemoved ? 'Put back' : 'Remove step'} kind="plain" onPress={press} />;
 }
 
-/** It stays when its step is removed, so that nothing moves under the thumb and the walk goes on from here. */
+/** It stays when its step is removed, so that the walk goes on from here and the button keeps the focus. */
 function StepInspector({ chainage }: { chainage: Mm }) {
   const words = useFromResult((result, state) => {
     const index = selectSelectedStep(state);
