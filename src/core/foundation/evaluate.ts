@@ -20,11 +20,11 @@ const CHECKS: ((built: Built) => Verdict | null)[] = [
   checkSpacing,
   checkDeeper,
   checkKeepClear,
-  built => (built.job.closed ? checkClosed(built) : null),
+  checkClosed,
   checkFrost,
   checkDeepTrench,
   checkAboveGround,
-  built => (built.job.datumMode === 'ffl' ? checkAboveFfl(built) : null),
+  checkAboveFfl,
   checkGauge,
 ];
 

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../config/theme';
+import { inWords } from '../../../core/foundation/checks/judge';
 import { countOf, formatCount } from '../../../core/model/words';
 import { applyRemedy, forgetStaleRemovals } from '../../../core/store/actions/layout';
 import { tabChosen } from '../../../core/store/view';
@@ -24,11 +25,7 @@ interface Props {
 
 function WarningLine({ index, onGoTo, lines, others = 0 }: Props) {
   const dispatch = useAppDispatch();
-  const warning = useFromResult(({ warnings }) => {
-    if (index >= warnings.length) return null;
-    const { cause, severity, text, chainage, remedy } = warnings[index];
-    return { cause, severity, text, chainage, remedy };
-  });
+  const warning = useFromResult(({ warnings }) => warnings[index] && inWords(warnings[index]));
   if (!warning) return null;
   const { chainage, cause, remedy } = warning;
   const showAll = () => dispatch(tabChosen('warnings'));

@@ -70,6 +70,7 @@ function goUnderFloor({ job, segments }: Built): GoDeeper {
 
 export function checkAboveFfl(built: Built) {
   const { job, tops } = built;
+  if (job.datumMode !== 'ffl') return null;
   let remedy: GoDeeper | undefined;
   return judge({
     id: 'aboveFfl',

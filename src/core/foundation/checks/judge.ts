@@ -52,6 +52,15 @@ class Failure<Item> implements Warning {
   }
 }
 
+/** A warning as plain values, which can be compared. */
+export const inWords = ({ cause, severity, text, chainage, remedy }: Warning): Warning => ({
+  cause,
+  severity,
+  text,
+  chainage,
+  remedy,
+});
+
 /** The indices of the worst item, the earliest of equals, and of every failure in the order of the items. */
 function examine<Item>({ items, excess: excessOf, at, byStretch = false }: Rule<Item>) {
   const failures: number[] = [];

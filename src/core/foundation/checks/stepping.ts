@@ -51,7 +51,8 @@ export function checkSpacing({ layoutKind, segments, steps }: Built) {
   });
 }
 
-export function checkClosed({ segments }: Built) {
+export function checkClosed({ job, segments }: Built) {
+  if (!job.closed) return null;
   const [first, last] = [segments[0], segments[segments.length - 1]];
   const ends = `${inMetres(first.bottomLevel)} and ${inMetres(last.bottomLevel)}`;
   return judge({

@@ -1,5 +1,6 @@
 import { COURSE } from '../../../config/rules';
 import type { Job } from '../../model/job';
+import { inWords } from '../checks/judge';
 import type { Layout, Result } from '../types';
 
 /** What makes one layout better than another. The area is in mm². */
@@ -21,13 +22,7 @@ export const outcomeOf = (job: Job, layout: Layout): Outcome => ({
 /** With every warning put into words, so that two results can be compared. */
 export const inFull = (result: Result): Result => ({
   ...result,
-  warnings: result.warnings.map(({ cause, severity, text, chainage, remedy }) => ({
-    cause,
-    severity,
-    text,
-    chainage,
-    remedy,
-  })),
+  warnings: result.warnings.map(inWords),
 });
 
 /** The highest course that Cover and Go deeper allow, for each millimetre from the start of the run. */
