@@ -4,14 +4,14 @@ import { problemPlace } from '../../../core/ground/readJob';
 import { TOO_FEW_POINTS } from '../../../core/ground/resolve';
 import type { Mark } from '../../../core/model/records';
 import { addPoint, jumpToChainage, moveToNextCell, summonRow } from '../../../core/store/actions/points';
-import { redo, undo } from '../../../core/store/actions/history';
-import { selectCanRedo, selectCanUndo, selectProblem, selectRows, selectRun } from '../../../core/store/selectors';
+import { selectProblem, selectRows, selectRun } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { Button, IconButton, Touch } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { ChainageSheet } from '../shared/ChainageSheet';
+import { HistoryButton } from '../shared/HistoryButton';
 import { useAppDispatch, useAppSelector, useAppStore } from '../shared/hooks';
 import { MarkSheet } from '../shared/MarkSheet';
 import { Header, Screen } from '../shared/Screen';
@@ -24,13 +24,12 @@ import { PointsList } from './PointsList';
 const LONG_TABLE = 10;
 
 function EditorHeader({ onJump }: { onJump(): void }) {
-  const dispatch = useAppDispatch();
   const isLong = useAppSelector(state => selectRows(state).length >= LONG_TABLE);
   return (
     <Header {...useRunHeading()}>
       {isLong && <IconButton icon="search" label="Jump to a chainage" onPress={onJump} />}
-      <IconButton icon="undo" label="Undo" disabled={!useAppSelector(selectCanUndo)} onPress={() => dispatch(undo())} />
-      <IconButton icon="redo" label="Redo" disabled={!useAppSelector(selectCanRedo)} onPress={() => dispatch(redo())} />
+      <HistoryButton way="undo" />
+      <HistoryButton way="redo" />
     </Header>
   );
 }

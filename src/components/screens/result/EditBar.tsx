@@ -9,13 +9,13 @@ import type { Result } from '../../../core/foundation/types';
 import { formatMetres } from '../../../core/model/units';
 import { countOf, signed } from '../../../core/model/words';
 import { nudge, resetToOptimal } from '../../../core/store/actions/layout';
-import { redo, undo } from '../../../core/store/actions/history';
-import { selectCanRedo, selectCanUndo, selectEdits } from '../../../core/store/selectors';
+import { selectEdits } from '../../../core/store/selectors';
 import type { State, Thunk } from '../../../core/store/state';
-import { Button, IconButton, Touch } from '../../ui/Button';
+import { Button, Touch } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Note, Text } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
+import { HISTORY } from '../shared/HistoryButton';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
 import { useResult } from './panel';
 
@@ -46,8 +46,8 @@ const ACTIONS: Record<'down' | 'up' | 'undo' | 'redo', Action> = {
     act: nudge(1),
     isPossible: state => selectEdits(state).nudgeOffset < LIMITS.nudge,
   },
-  undo: { label: 'Undo', text: 'Undo', act: undo(), isPossible: selectCanUndo },
-  redo: { label: 'Redo', text: 'Redo', act: redo(), isPossible: selectCanRedo },
+  undo: { ...HISTORY.undo, text: 'Undo' },
+  redo: { ...HISTORY.redo, text: 'Redo' },
 };
 
 function Tool({ name }: { name: keyof typeof ACTIONS }) {
@@ -102,13 +102,6 @@ function Offset() {
       <Text type="strong">{courses === 0 ? '0' : signed(formatMetres(courses * COURSE))}</Text>
       <Note numberOfLines={1}>{courses === 0 ? 'nudge' : countOf(Math.abs(courses), 'course')}</Note>
     </View>
-  );
-}
-
-export function SlimUndo() {
-  const dispatch = useAppDispatch();
-  return (
-    <IconButton icon="undo" label="Undo" disabled={!useAppSelector(selectCanUndo)} onPress={() => dispatch(undo())} />
   );
 }
 

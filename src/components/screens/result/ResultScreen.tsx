@@ -10,12 +10,13 @@ import { Chart, type ChartControls } from '../../chart/Chart';
 import { Button, IconButton } from '../../ui/Button';
 import { box } from '../../ui/theme';
 import { useRoutes, type ScreenProps } from '../routes';
+import { HistoryButton } from '../shared/HistoryButton';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
 import { MarkSheet } from '../shared/MarkSheet';
 import { BackButton, Header, Screen } from '../shared/Screen';
 import { useRunHeading } from '../shared/useRunHeading';
 import { ChartTools } from './ChartTools';
-import { EditBar, SlimUndo } from './EditBar';
+import { EditBar } from './EditBar';
 import { Inspector } from './Inspector';
 import type { GoTo, PanelProps } from './panel';
 import { Panels, Solving } from './Panels';
@@ -97,7 +98,7 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>) {
       <View style={box.tightRow}>
         {chartOnly && <BackButton />}
         <ChartTools fills={!chartOnly} chart={chart} onGoTo={goTo} />
-        {chartOnly && <SlimUndo />}
+        {chartOnly && <HistoryButton way="undo" />}
         {chartOnly && (
           <View style={box.fill}>
             <SlimStatus onGoTo={goTo} onMark={setMark} />
