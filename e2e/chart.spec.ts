@@ -111,3 +111,15 @@ test('a removed step can be put back, though not by a double tap, and the walk g
   await app.tap('Next step');
   await expect(app.part('inspector')).toContainText('Ch 2.250Step 2, down 0.075');
 });
+
+test('on its side, the warning that a removal raises takes the line from the removed step', async ({ app, page }) => {
+  await calculateSlope(app);
+  await app.choose(/^Block courses/);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('tab', { name: 'Steps' })).toBeHidden();
+  await app.tap('Next step');
+  await app.tap('Next step');
+  await app.tap('Remove step');
+  await expect(app.button(/^Step at Ch.* is 0\.450.m high/)).toBeVisible();
+  await expect(app.button('Re-step to suit')).toBeVisible();
+});

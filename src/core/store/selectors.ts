@@ -1,5 +1,6 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { withEdits } from '../foundation/calculate';
+import { stepId } from '../foundation/edits';
 import { stepBeside, stepIndexAt } from '../foundation/lookup';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
@@ -98,6 +99,12 @@ export const selectResult = derive(
 );
 
 export const selectSelection = (state: State) => state.view.selection;
+
+export function selectIsRemovalSelected(state: State): boolean {
+  const selection = selectSelection(state);
+  const removed = selectResult(state)?.edits.removedStepIds ?? [];
+  return selection?.kind === 'step' && removed.includes(stepId(selection.chainage));
+}
 
 /** The nearest step after the selection (1), or before it (-1). */
 export const selectStepBeside = (state: State, way: 1 | -1) =>

@@ -8,7 +8,7 @@ import type { Mark } from '../../../core/model/records';
 import { formatMetres, type Mm } from '../../../core/model/units';
 import { atChainage } from '../../../core/model/words';
 import { removeStep, restoreStep } from '../../../core/store/actions/layout';
-import { selectSelectedStep, selectSelection } from '../../../core/store/selectors';
+import { selectIsRemovalSelected, selectSelectedStep, selectSelection } from '../../../core/store/selectors';
 import { selected } from '../../../core/store/view';
 import { Button, IconButton } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
@@ -116,11 +116,10 @@ function SpotInspector({ slim, onMark }: Props) {
 /** The selected step, or the figures at the selected chainage. A step that the layout never had leaves its chainage. */
 export function Inspector(props: Props) {
   const rules = useRules();
-  const shown = useFromResult(({ edits }, state) => {
+  const shown = useFromResult((_, state) => {
     const selection = selectSelection(state);
     if (!selection) return null;
-    const wasRemoved = selection.kind === 'step' && edits.removedStepIds.includes(stepId(selection.chainage));
-    return { step: wasRemoved || selectSelectedStep(state) >= 0 ? selection.chainage : null };
+    return { step: selectIsRemovalSelected(state) || selectSelectedStep(state) >= 0 ? selection.chainage : null };
   });
   if (!shown) return null;
   return (

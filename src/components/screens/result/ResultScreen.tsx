@@ -4,7 +4,7 @@ import { SPACE } from '../../../config/theme';
 import type { Selection } from '../../../core/drawing/selection';
 import type { Mark } from '../../../core/model/records';
 import { permit } from '../../../core/store/actions/account';
-import { selectJob, selectResult, selectSelection } from '../../../core/store/selectors';
+import { selectIsRemovalSelected, selectJob, selectResult, selectSelection } from '../../../core/store/selectors';
 import { selected, viewReset } from '../../../core/store/view';
 import { Chart, type ChartControls } from '../../chart/Chart';
 import { Button, IconButton } from '../../ui/Button';
@@ -60,8 +60,14 @@ function ResultChart({ controls, height }: { controls: RefObject<ChartControls |
 function SlimStatus(props: Omit<PanelProps, 'onSetUp'>) {
   const solved = useAppSelector(state => selectResult(state) !== null);
   const hasSelection = useAppSelector(state => selectSelection(state) !== null);
+  // A removal may have broken a rule, and that matters more than Put back.
+  const mustWarn = useAppSelector(state => selectIsRemovalSelected(state) && selectResult(state)!.warnings.length > 0);
   if (!solved) return <Solving />;
-  return hasSelection ? <Inspector slim onMark={props.onMark} /> : <WarningBanner slim onGoTo={props.onGoTo} />;
+  return hasSelection && !mustWarn ? (
+    <Inspector slim onMark={props.onMark} />
+  ) : (
+    <WarningBanner slim onGoTo={props.onGoTo} />
+  );
 }
 
 /** Each part reads its own figures from the store, so that an edit redraws only what it changed. */
