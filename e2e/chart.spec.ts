@@ -123,3 +123,22 @@ test('on its side, the warning that a removal raises takes the line from the rem
   await expect(app.button(/^Step at Ch.* is 0\.450.m high/)).toBeVisible();
   await expect(app.button('Re-step to suit')).toBeVisible();
 });
+
+test('a table that is scrolled to its end can get shorter on a slow phone', async ({ app, page, context }) => {
+  await app.startRun();
+  await app.type('10', '12', '9');
+  await app.calculate();
+  await app.choose('Block');
+  await app.choose('Follow');
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 8 });
+  for (let turn = 0; turn < 2; turn++) {
+    await app.goToChainage('11');
+    await app.tap('Next step');
+    await expect(app.part('step-13')).toBeInViewport();
+    await app.tap('Undo');
+    await expect(app.part('step-4')).toBeInViewport();
+    await expect(app.part('step-5')).toHaveCount(0);
+    await app.tap('Redo');
+  }
+});

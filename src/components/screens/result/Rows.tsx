@@ -1,7 +1,9 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { range } from 'd3-array';
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { List, type ListRef } from '../../ui/List';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useAfterFrame } from '../../ui/afterFrame';
+import { isInView, List, type ListRef } from '../../ui/List';
+import { LateOutOfView } from '../shared/LateOutOfView';
 
 /** Rows off screen are redrawn with every edit too, so few are kept ready. */
 const DRAW_DISTANCE = 60;
@@ -23,7 +25,11 @@ const Numbered = memo(function Numbered({ count, renderRow, head, shown = -1 }: 
   const first = head ? HEAD : 0;
   const indices = useMemo(() => range(first, count), [first, count]);
   const renderItem = useCallback<ListRenderItem<number>>(
-    ({ item }) => (item === HEAD ? head! : renderRow(item)),
+    ({ item, index }) => (
+      <LateOutOfView isSeen={() => isInView(list.current, index)}>
+        {item === HEAD ? head : renderRow(item)}
+      </LateOutOfView>
+    ),
     [head, renderRow],
   );
   useEffect(() => {
@@ -34,5 +40,5 @@ const Numbered = memo(function Numbered({ count, renderRow, head, shown = -1 }: 
 
 /** Virtualised rows that each read their own figures at once, so the list itself can catch up a frame later. */
 export const Rows = ({ count, shown, ...props }: Props) => (
-  <Numbered {...props} count={useDeferredValue(count)} shown={useDeferredValue(shown)} />
+  <Numbered {...props} count={useAfterFrame(count)} shown={useAfterFrame(shown)} />
 );
