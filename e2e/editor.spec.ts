@@ -143,3 +143,37 @@ test('the editor catches up with what was undone while it was covered', async ({
   await expect(app.field('Point 2 level')).toHaveValue('9.000');
   await expect(app.chart()).toHaveAccessibleName(/13 steps/);
 });
+
+test('a field gives up the keyboard when another point takes its place', async ({ app, page }) => {
+  await app.type('10', '10', '9', '20', '8', '30', '7');
+  await app.actOnPoint('2', 'Delete point');
+  await app.field('Point 2 level').click();
+  // A phone's buttons, unlike a browser's, leave the keyboard where it is.
+  await app.button('Undo').dispatchEvent('click');
+  await expect(app.field('Point 2 level')).toHaveValue('9.000');
+  await expect(page.locator('input:focus')).toHaveCount(0);
+  await app.field('Point 3 level').fill('7.5');
+  await expect(app.field('Point 2 level')).toHaveValue('9.000');
+  await expect(app.part('point-3')).toContainText('7.500 m');
+});
+
+test('keys reach only their own point while the table is scrolled', async ({ app, page }) => {
+  await app.importSurvey(survey(200, () => 50));
+  await app.field('Point 2 level').click();
+  for (let turn = 0; turn < 12; turn++) {
+    await page.mouse.wheel(0, 250);
+    await page.evaluate(() => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    if (await page.locator('input:focus').count()) await expect(app.field('Point 2 level')).toBeFocused();
+  }
+  await expect(app.field('Point 2 level')).toHaveCount(0);
+  await expect(page.locator('input:focus')).toHaveCount(0);
+});
+
+test('rows beyond the edge of the screen follow a deletion', async ({ app }) => {
+  await app.importSurvey(survey(12, index => 50 + index));
+  await expect(app.field('Point 5 level')).not.toBeInViewport();
+  await app.actOnPoint('1', 'Delete point');
+  await expect(app.field('Point 5 level')).toHaveValue('55.000');
+  await expect(app.field('Point 5 level')).not.toBeInViewport();
+  expect((await app.rows('point')).length).toBe(11);
+});

@@ -4,6 +4,7 @@ import { FONTS, RADIUS, SPACE, TOUCH, TYPE } from '../../config/theme';
 import { flipSign } from '../../core/model/numbers';
 import type { Refusal } from '../../core/model/reading';
 import { Button } from './Button';
+import { Blank, stencil } from './Stencil';
 import { ErrorText, Note, Text } from './Text';
 import { box, themed, usePalette } from './theme';
 
@@ -78,39 +79,50 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'value' | 'on
   ref?: Ref<TextInput>;
 }
 
+type FrameProps = Pick<InputProps, 'before' | 'unit' | 'style'> & { focused: boolean; wrong: boolean };
+
+const Frame = stencil(function Frame({ before, unit, style, focused, wrong }: FrameProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, focused && styles.focused, wrong && styles.wrong, style]}>
+      {before && <Note aria-hidden>{before}</Note>}
+      <Blank number={0} />
+      {unit && <Note aria-hidden> {unit}</Note>}
+    </View>
+  );
+});
+
 export function Input({ label, state, numeric, before, unit, onEnter, onLeave, style, ...props }: InputProps) {
   const styles = useStyles();
   // Retyping a number replaces its digits and keeps its minus. The selection is set once, then left to the user.
   const [digits, setDigits] = useState<TextInputProps['selection']>();
   useEffect(() => setDigits(undefined), [digits]);
-  return (
-    <View style={[styles.frame, state.focused && styles.focused, state.error !== undefined && styles.wrong, style]}>
-      {before && <Note aria-hidden>{before}</Note>}
-      <TextInput
-        aria-label={label}
-        aria-invalid={state.error !== undefined}
-        inputMode={numeric ? 'decimal' : 'text'}
-        autoCorrect={!numeric}
-        autoComplete="off"
-        disableFullscreenUI
-        placeholderTextColor={usePalette().softInk}
-        selection={digits}
-        selectTextOnFocus={numeric && !state.focused && /^\d/.test(props.value)}
-        {...props}
-        onFocus={() => {
-          state.enter();
-          if (numeric && /^-./.test(props.value)) setDigits({ start: 1, end: props.value.length });
-          onEnter?.();
-        }}
-        onBlur={() => {
-          state.leave();
-          onLeave?.();
-        }}
-        style={[styles.input, numeric && styles.figures, props.multiline && styles.lines]}
-      />
-      {unit && <Note aria-hidden> {unit}</Note>}
-    </View>
+  const wrong = state.error !== undefined;
+  const input = (
+    <TextInput
+      aria-label={label}
+      aria-invalid={wrong}
+      inputMode={numeric ? 'decimal' : 'text'}
+      autoCorrect={!numeric}
+      autoComplete="off"
+      disableFullscreenUI
+      placeholderTextColor={usePalette().softInk}
+      selection={digits}
+      selectTextOnFocus={numeric && !state.focused && /^\d/.test(props.value)}
+      {...props}
+      onFocus={() => {
+        state.enter();
+        if (numeric && /^-./.test(props.value)) setDigits({ start: 1, end: props.value.length });
+        onEnter?.();
+      }}
+      onBlur={() => {
+        state.leave();
+        onLeave?.();
+      }}
+      style={[styles.input, numeric && styles.figures, props.multiline && styles.lines]}
+    />
   );
+  return <Frame {...{ before, unit, style, wrong }} focused={state.focused} fillings={[input]} />;
 }
 
 /** Number pads have no minus. */

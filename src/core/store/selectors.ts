@@ -5,8 +5,7 @@ import { stepBeside, stepIndexAt } from '../foundation/lookup';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
-import type { Rows } from '../ground/rowEdits';
-import { sameItems, spliceBetween } from '../model/lists';
+import { sameItems } from '../model/lists';
 import type { Run } from '../model/records';
 import type { Draft } from './draft';
 import type { State } from './state';
@@ -31,21 +30,18 @@ export const isKept = (state: State, { id, projectId }: Run): boolean =>
 /** The worked example belongs to no project. */
 export const selectOpenProject = (state: State) => selectProject(state, selectRun(state).projectId);
 
-const idsOf = (rows: Rows) => rows.map(row => row.id);
+// Nearly every search is for the row in hand, which is where it was last found.
+let lastFound = 0;
 
-/** Typing changes a row but not its id, so it leaves the list of rows alone. */
-const indexRows = lruMemoize(
-  (rows: Rows) => ({ ids: idsOf(rows), indices: new Map(rows.map((row, index) => [row.id, index])) }),
-  (a: Rows, b: Rows) => {
-    const { removed, added } = spliceBetween(a, b);
-    return sameItems(idsOf(removed), idsOf(added));
-  },
-);
-const selectRowIndex = derive([selectRows], indexRows);
-
-export const selectRowIds = (state: State) => selectRowIndex(state).ids;
 /** -1 where no row has the id. */
-export const indexOfRow = (state: State, id = ''): number => selectRowIndex(state).indices.get(id) ?? -1;
+export function indexOfRow(state: State, id?: string): number {
+  if (id === undefined) return -1;
+  const rows = selectRows(state);
+  if (rows[lastFound]?.id !== id) lastFound = rows.findIndex(row => row.id === id);
+  return lastFound;
+}
+
+export const selectIndexInHand = (state: State) => indexOfRow(state, state.hand.cell?.rowId);
 export const selectGround = derive([selectRows], resolveGround);
 
 /** Leaves out all that the solver does not read, so that a nudge or a new name keeps the same job. */

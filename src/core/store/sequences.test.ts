@@ -20,6 +20,7 @@ afterEach(() => jest.useRealTimers());
 
 const TEXTS = ['9.5', '10,2', '8', '-2%', '1 in 8', '12', '', '1.2.3'];
 const pick = (items, choice) => items[choice % items.length];
+const rowIndex = (state, choice) => choice % selectRows(state).length;
 const rowId = (state, choice) => pick(selectRows(state), choice).id;
 const cell = (state, choice) => ({ rowId: rowId(state, choice), field: choice % 5 ? 'inputValue' : 'chainage' });
 const survey = count =>
@@ -31,8 +32,8 @@ const EDITS = {
   next: () => points.moveToNextCell(),
   insert: (state, a) => points.insertPointAfter(rowId(state, a)),
   delete: (state, a) => points.deletePoint(rowId(state, a)),
-  mode: (state, a, b) => points.changeRowMode(rowId(state, a), pick(['level', 'grade', 'ratio'], b)),
-  sign: (state, a) => points.flipRowSign(rowId(state, a)),
+  mode: (state, a, b) => points.changeRowMode(rowIndex(state, a), pick(['level', 'grade', 'ratio'], b)),
+  sign: (state, a) => points.flipRowSign(rowIndex(state, a)),
   corner: (state, a) => points.toggleCorner(rowId(state, a)),
   import: (_, a) => points.importPoints(survey(pick([2, 5, 9, 210], a)), 'replace'),
   thickness: (_, a) => editRun({ thickness: pick(['0.15', '0.3', '0.6', 'x'], a) }, 'thickness'),

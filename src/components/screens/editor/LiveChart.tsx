@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../config/theme';
 import type { Profile } from '../../../core/drawing/profile';
 import { SHORT_RUN } from '../../../core/store/autosolve';
-import { indexOfRow, selectGround, selectProblem, selectResult } from '../../../core/store/selectors';
+import { selectGround, selectIndexInHand, selectProblem, selectResult } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { SmallChart } from '../../chart/SmallChart';
 import { Note } from '../../ui/Text';
@@ -28,7 +28,7 @@ const useStyles = themed(palette => ({
   },
 }));
 
-const selectPointInHand = (state: State) => selectGround(state).resolved[indexOfRow(state, state.hand.cell?.rowId)];
+const selectPointInHand = (state: State) => selectGround(state).resolved[selectIndexInHand(state)];
 
 /** Redraws with every keystroke. While the input is wrong it keeps the last good drawing, and says so. */
 export function LiveChart() {

@@ -1,13 +1,14 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { RowField } from '../../../core/ground/resolve';
 import type { InputMode } from '../../../core/model/records';
 import { leaveCell, moveToNextCell, typeInCell } from '../../../core/store/actions/points';
-import { cellEntered, type Cell } from '../../../core/store/hand';
-import { indexOfRow, selectGround, selectRows } from '../../../core/store/selectors';
+import { cellEntered } from '../../../core/store/hand';
+import { selectGround, selectRows } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { Input, useFieldState } from '../../ui/Field';
+import { Blank, stencil } from '../../ui/Stencil';
 import { ErrorText } from '../../ui/Text';
 import { box } from '../../ui/theme';
 import { useAppDispatch, useAppSelector } from '../shared/hooks';
@@ -19,14 +20,15 @@ const AFFIXES = { chainage: { before: 'Ch' }, level: { unit: 'm' }, grade: { uni
 /** In characters at the usual text size. A longer value needs the whole of its field. */
 const ROOM_FOR_AFFIX = 7.9;
 
-function selectCell(state: State, { rowId, field }: Cell) {
-  const index = indexOfRow(state, rowId);
+function selectCell(state: State, index: number, field: RowField) {
+  const row = selectRows(state)[index];
+  const rowId = row?.id ?? '';
   const refusal = selectGround(state).refusals.get(index)?.[field];
   const { cell, summoned } = state.hand;
   const inHand = cell?.rowId === rowId;
   return {
-    // The list hears of a deletion one render after its rows do.
-    text: selectRows(state)[index]?.[field] ?? '',
+    rowId,
+    text: row?.[field] ?? '',
     // Moving between the controls of one row is not yet leaving it.
     refusal: inHand && refusal?.unfinished ? undefined : refusal,
     summons: inHand && summoned && cell.field === field ? cell : null,
@@ -34,7 +36,7 @@ function selectCell(state: State, { rowId, field }: Cell) {
 }
 
 interface Props {
-  rowId: string;
+  index: number;
   name: string;
   holds: InputMode | 'chainage';
   /** What stands in the other column. */
@@ -42,13 +44,41 @@ interface Props {
   sign?: ReactNode;
 }
 
+const Line = stencil(
+  ({ field, beside, sign, error }: Pick<Props, 'beside' | 'sign'> & { field: RowField; error?: string }) => (
+    <>
+      <View style={box.row}>
+        {field === 'inputValue' && beside}
+        <View style={[box.row, field === 'chainage' ? columns.left : columns.right]}>
+          {sign}
+          <Blank number={0} />
+        </View>
+        {field === 'chainage' && beside}
+      </View>
+      <ErrorText>{error}</ErrorText>
+    </>
+  ),
+);
+
 /** One of a point's two lines: a field, what stands beside it, and its error under both. */
-export function PointLine({ rowId, name, holds, beside, sign }: Props) {
+export function PointLine({ index, name, holds, beside, sign }: Props) {
   const dispatch = useAppDispatch();
   const field: RowField = holds === 'chainage' ? holds : 'inputValue';
+  const { rowId, text, refusal, summons } = useAppSelector(state => selectCell(state, index, field), shallowEqual);
   const cell = { rowId, field };
-  const { text, refusal, summons } = useAppSelector(state => selectCell(state, cell), shallowEqual);
   const state = useFieldState(text, refusal);
+
+  // If another point takes this place while it has the keyboard, the field is replaced. No key can then reach that point.
+  const [entered, setEntered] = useState({ rowId, key: 0 });
+  if (state.focused && entered.rowId !== rowId) {
+    state.leave();
+    setEntered({ rowId, key: entered.key + 1 });
+  }
+  const enter = () => {
+    setEntered({ ...entered, rowId });
+    dispatch(cellEntered(cell));
+  };
+
   const ref = useRef<TextInput>(null);
   useEffect(() => {
     if (summons) ref.current?.focus();
@@ -58,6 +88,7 @@ export function PointLine({ rowId, name, holds, beside, sign }: Props) {
   const hasOwnAffix = /[%a-z:]/i.test(text);
   const input = (
     <Input
+      key={entered.key}
       ref={ref}
       numeric
       label={`${name} ${holds}`}
@@ -68,23 +99,11 @@ export function PointLine({ rowId, name, holds, beside, sign }: Props) {
       returnKeyType={Platform.OS === 'ios' ? undefined : 'next'}
       blurOnSubmit={false}
       onChangeText={typed => dispatch(typeInCell(cell, typed))}
-      onEnter={() => dispatch(cellEntered(cell))}
+      onEnter={enter}
       onLeave={() => dispatch(leaveCell(cell))}
       onSubmitEditing={() => dispatch(moveToNextCell())}
       style={box.fill}
     />
   );
-  return (
-    <>
-      <View style={box.row}>
-        {field === 'inputValue' && beside}
-        <View style={[box.row, field === 'chainage' ? columns.left : columns.right]}>
-          {sign}
-          {input}
-        </View>
-        {field === 'chainage' && beside}
-      </View>
-      <ErrorText>{state.error}</ErrorText>
-    </>
-  );
+  return <Line {...{ field, beside, sign }} error={state.error} fillings={[input]} />;
 }

@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { deletePoint, insertPointAfter, toggleCorner } from '../../../core/store/actions/points';
-import { indexOfRow, selectRows } from '../../../core/store/selectors';
+import { selectRows } from '../../../core/store/selectors';
 import { Menu } from '../../ui/Sheet';
-import { useAppDispatch, useAppSelector } from '../shared/hooks';
+import { useAppDispatch, useAppStore } from '../shared/hooks';
 
-export function PointMenu({ id, onClose }: { id: string; onClose(): void }) {
+export function PointMenu({ index, onClose }: { index: number; onClose(): void }) {
   const dispatch = useAppDispatch();
-  const index = useAppSelector(state => indexOfRow(state, id));
-  const corner = useAppSelector(state => selectRows(state)[index]?.corner);
+  const store = useAppStore();
+  const [{ id, corner }] = useState(() => selectRows(store.getState())[index]);
   return (
     <Menu
       title={`Point ${index + 1}`}

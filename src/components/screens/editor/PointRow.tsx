@@ -6,7 +6,7 @@ import { isNegative } from '../../../core/model/numbers';
 import type { InputMode } from '../../../core/model/records';
 import { formatCount, inMetres } from '../../../core/model/words';
 import { changeRowMode, flipRowSign } from '../../../core/store/actions/points';
-import { indexOfRow, selectGround, selectRows } from '../../../core/store/selectors';
+import { selectGround, selectRows } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { Button, Touch } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
@@ -26,28 +26,28 @@ const styles = StyleSheet.create({
 const LEVEL_ONLY = INPUT_MODES.map(option => ({ ...option, disabled: option.value !== 'level' }));
 
 interface PartProps {
-  id: string;
+  index: number;
   name: string;
   mode: InputMode;
 }
 
-const ModeToggle = memo(function ModeToggle({ id, name, mode, first }: PartProps & { first: boolean }) {
+const ModeToggle = memo(function ModeToggle({ index, name, mode }: PartProps) {
   const dispatch = useAppDispatch();
   return (
     <Choice
       label={`${name} entry mode`}
-      options={first ? LEVEL_ONLY : INPUT_MODES}
+      options={index === 0 ? LEVEL_ONLY : INPUT_MODES}
       value={mode}
-      onChange={chosen => dispatch(changeRowMode(id, chosen))}
+      onChange={chosen => dispatch(changeRowMode(index, chosen))}
       style={columns.right}
     />
   );
 });
 
-const SignControl = memo(function SignControl({ id, name, mode }: PartProps) {
+const SignControl = memo(function SignControl({ index, name, mode }: PartProps) {
   const dispatch = useAppDispatch();
-  const falls = useAppSelector(state => isNegative(selectRows(state)[indexOfRow(state, id)]?.inputValue ?? ''));
-  const flip = () => dispatch(flipRowSign(id));
+  const falls = useAppSelector(state => mode !== 'level' && isNegative(selectRows(state)[index]?.inputValue ?? ''));
+  const flip = () => dispatch(flipRowSign(index));
   if (mode === 'level') return <SignButton label={`${name} level`} onPress={flip} />;
   const [is, other] = falls ? ['Fall', 'Rise'] : ['Rise', 'Fall'];
   return (
@@ -60,42 +60,43 @@ const SignControl = memo(function SignControl({ id, name, mode }: PartProps) {
   );
 });
 
-function ResolvedLevel({ id }: { id: string }) {
-  const level = useAppSelector(state => selectGround(state).resolved[indexOfRow(state, id)]?.level);
+function ResolvedLevel({ index }: { index: number }) {
+  const level = useAppSelector(state => selectGround(state).resolved[index]?.level);
   return <Text align="right">{level === undefined ? '—' : inMetres(level)}</Text>;
 }
 
 /** Leaves out the text and the level, so that a keystroke redraws only its own field. */
-function selectRow(state: State, id: string) {
-  const index = indexOfRow(state, id);
+function selectRow(state: State, index: number) {
   const row = selectRows(state)[index];
-  return row && { index, mode: row.inputMode, corner: row.corner, inHand: state.hand.cell?.rowId === id };
+  return row && { mode: row.inputMode, corner: row.corner, inHand: state.hand.cell?.rowId === row.id };
 }
 
-export const PointRow = memo(function PointRow({ id, onMenu }: { id: string; onMenu(id: string): void }) {
+/** A row is a place in the table, so an insertion or a deletion moves figures between rows and rebuilds none. */
+export const PointRow = memo(function PointRow({ index, onMenu }: { index: number; onMenu(index: number): void }) {
   const rules = useRules();
-  const row = useAppSelector(state => selectRow(state, id), shallowEqual);
+  const row = useAppSelector(state => selectRow(state, index), shallowEqual);
+  // The list hears of a deletion after its rows do.
   if (!row) return null;
 
-  const name = `Point ${formatCount(row.index + 1)}`;
-  const part = { id, name, mode: row.mode };
+  const name = `Point ${formatCount(index + 1)}`;
+  const part = { index, name, mode: row.mode };
   const menuButton = (
     <Touch
       accessibilityHint="Insert, tick as a corner, or delete"
-      onPress={() => onMenu(id)}
+      onPress={() => onMenu(index)}
       style={[box.tightRow, columns.left]}
     >
       <Icon name="more" />
       <View style={box.fill}>
         <Note align="right">{row.corner ? `${name}, corner` : name}</Note>
-        <ResolvedLevel id={id} />
+        <ResolvedLevel index={index} />
       </View>
     </Touch>
   );
   return (
-    <View testID={`point-${row.index + 1}`} style={[styles.row, rules.below, row.inHand && rules.panel]}>
-      <PointLine rowId={id} name={name} holds="chainage" beside={<ModeToggle {...part} first={row.index === 0} />} />
-      <PointLine rowId={id} name={name} holds={row.mode} beside={menuButton} sign={<SignControl {...part} />} />
+    <View testID={`point-${index + 1}`} style={[styles.row, rules.below, row.inHand && rules.panel]}>
+      <PointLine index={index} name={name} holds="chainage" beside={<ModeToggle {...part} />} />
+      <PointLine index={index} name={name} holds={row.mode} beside={menuButton} sign={<SignControl {...part} />} />
     </View>
   );
 });

@@ -1,20 +1,23 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { range } from 'd3-array';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { inMetres } from '../../../core/model/words';
 import { editRun } from '../../../core/store/actions/edit';
 import { addPoint } from '../../../core/store/actions/points';
 import { cellSummoned } from '../../../core/store/hand';
-import { indexOfRow, selectGround, selectRowIds, selectRun } from '../../../core/store/selectors';
+import { indexOfRow, selectGround, selectIndexInHand, selectRows, selectRun } from '../../../core/store/selectors';
+import { useAfterFrame } from '../../ui/afterFrame';
 import { Button } from '../../ui/Button';
 import { Toggle } from '../../ui/Choice';
-import { List, type ListRef } from '../../ui/List';
+import { isInView, List, type ListRef } from '../../ui/List';
 import { Heading, Note } from '../../ui/Text';
 import { box, useRules } from '../../ui/theme';
 import { useRoutes } from '../routes';
 import { useAppDispatch, useAppSelector, useAppStore } from '../shared/hooks';
 import { ScrollClearOfKeyboard } from '../shared/keyboard';
+import { LateOutOfView } from '../shared/LateOutOfView';
 import { ParametersFold, type Fold } from './ParametersFold';
 import { PointMenu } from './PointMenu';
 import { PointRow } from './PointRow';
@@ -56,7 +59,7 @@ function TableFoot() {
 }
 
 /** Brings a summoned row into view, without making the list redraw for each move of the hand. */
-function useScrollToSummons(list: RefObject<ListRef<string> | null>): void {
+function useScrollToSummons(list: RefObject<ListRef<number> | null>): void {
   const store = useAppStore();
   useEffect(() => {
     let last = store.getState().hand.cell;
@@ -82,21 +85,28 @@ function useScrollToSummons(list: RefObject<ListRef<string> | null>): void {
 /** About a row. Each one kept ready off screen adds to the cost of a keystroke's frame. */
 const DRAW_DISTANCE = 120;
 
-const keyOf = (id: string) => id;
+interface Props {
+  fold: Fold;
+  onFold(fold: Fold): void;
+}
 
-export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): void }) {
-  const ids = useAppSelector(selectRowIds);
-  const list = useRef<ListRef<string>>(null);
-  const [menuFor, setMenuFor] = useState<string | null>(null);
-  useScrollToSummons(list);
-  useEffect(() => {
-    if (fold.summoned) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [fold]);
+interface TableProps extends Props {
+  list: RefObject<ListRef<number> | null>;
+  count: number;
+  onMenu(index: number): void;
+}
 
-  // The key stops a recycled cell from carrying one row's focus and errors to another.
+const Table = memo(function Table({ list, count, fold, onFold, onMenu }: TableProps) {
+  const store = useAppStore();
+  const indices = useMemo(() => range(count), [count]);
   const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<string>) => <PointRow key={item} id={item} onMenu={setMenuFor} />,
-    [],
+    ({ index }: ListRenderItemInfo<number>) => (
+      // A field that has the keyboard loses its caret if it hears late.
+      <LateOutOfView isSeen={() => index === selectIndexInHand(store.getState()) || isInView(list.current, index)}>
+        <PointRow index={index} onMenu={onMenu} />
+      </LateOutOfView>
+    ),
+    [list, store, onMenu],
   );
   const head = useMemo(
     () => (
@@ -108,18 +118,37 @@ export function PointsList({ fold, onFold }: { fold: Fold; onFold(fold: Fold): v
     [fold, onFold],
   );
   return (
+    <List
+      ref={list}
+      data={indices}
+      drawDistance={DRAW_DISTANCE}
+      renderItem={renderRow}
+      renderScrollComponent={ScrollClearOfKeyboard}
+      ListHeaderComponent={head}
+      ListFooterComponent={TableFoot}
+    />
+  );
+});
+
+/** A change in the number of rows shows only at the table's end, so elsewhere the list catches up a frame later. */
+function useRowCount(list: TableProps['list']): number {
+  const count = useAppSelector(state => selectRows(state).length);
+  const listed = useAfterFrame(count);
+  const isHandPastEnd = useAppSelector(state => selectIndexInHand(state) >= listed);
+  return isHandPastEnd || isInView(list.current, Math.min(count, listed) - 1) ? count : listed;
+}
+
+export function PointsList({ fold, onFold }: Props) {
+  const list = useRef<ListRef<number>>(null);
+  const [menuFor, setMenuFor] = useState<number | null>(null);
+  useScrollToSummons(list);
+  useEffect(() => {
+    if (fold.summoned) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [fold]);
+  return (
     <>
-      <List
-        ref={list}
-        data={ids}
-        keyExtractor={keyOf}
-        drawDistance={DRAW_DISTANCE}
-        renderItem={renderRow}
-        renderScrollComponent={ScrollClearOfKeyboard}
-        ListHeaderComponent={head}
-        ListFooterComponent={TableFoot}
-      />
-      {menuFor && <PointMenu id={menuFor} onClose={() => setMenuFor(null)} />}
+      <Table list={list} count={useRowCount(list)} fold={fold} onFold={onFold} onMenu={setMenuFor} />
+      {menuFor !== null && <PointMenu index={menuFor} onClose={() => setMenuFor(null)} />}
     </>
   );
 }

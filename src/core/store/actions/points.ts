@@ -8,7 +8,7 @@ import type { InputMode } from '../../model/records';
 import { formatMetres, type Mm } from '../../model/units';
 import { countOf, inMetres, signed } from '../../model/words';
 import { cellSummoned, fieldLeft, handEmptied, pointInserted, type Cell } from '../hand';
-import { indexOfRow, selectGround, selectRows, selectRun } from '../selectors';
+import { indexOfRow, selectGround, selectIndexInHand, selectRows, selectRun } from '../selectors';
 import { announced } from '../session';
 import type { Thunk } from '../state';
 import { editRows } from './edit';
@@ -46,30 +46,25 @@ export const summonRow =
 
 /** A value that is still to be typed takes the keyboard. */
 const summonUnfinishedValue =
-  (rowId: string): Thunk =>
+  (index: number): Thunk =>
   (dispatch, getState) => {
-    const { chainage, entry } = readRow(selectRows(getState())[indexOfRow(getState(), rowId)]);
-    if (chainage.ok && !entry.ok && entry.unfinished) dispatch(cellSummoned({ rowId, field: 'inputValue' }));
+    const { chainage, entry } = readRow(selectRows(getState())[index]);
+    if (chainage.ok && !entry.ok && entry.unfinished) dispatch(summonRow(index, 'inputValue'));
   };
 
 export const flipRowSign =
-  (rowId: string): Thunk =>
+  (index: number): Thunk =>
   dispatch => {
-    dispatch(
-      editRow(rowId, (rows, index) =>
-        rowEdits.changeRow(rows, index, { inputValue: flipSign(rows[index].inputValue) }),
-      ),
-    );
-    dispatch(summonUnfinishedValue(rowId));
+    dispatch(editRows(rows => rowEdits.changeRow(rows, index, { inputValue: flipSign(rows[index].inputValue) })));
+    dispatch(summonUnfinishedValue(index));
   };
 
 export const toggleCorner = (rowId: string): Thunk =>
   editRow(rowId, (rows, index) => rowEdits.changeRow(rows, index, { corner: !rows[index].corner }));
 
 export const changeRowMode =
-  (rowId: string, mode: InputMode): Thunk =>
+  (index: number, mode: InputMode): Thunk =>
   (dispatch, getState) => {
-    const index = indexOfRow(getState(), rowId);
     const before = selectGround(getState()).resolved[index];
     const changed = rowEdits.changeMode(selectRows(getState()), index, mode);
     if (!changed)
@@ -84,7 +79,7 @@ export const changeRowMode =
       const change = signed(formatMetres(after.level - before.level));
       dispatch(announced(`Rounding moved point ${index + 1} by ${change} m, to ${inMetres(after.level)}.`));
     }
-    dispatch(summonUnfinishedValue(rowId));
+    dispatch(summonUnfinishedValue(index));
   };
 
 export const insertPointAfter =
@@ -107,7 +102,7 @@ export const deletePoint = (rowId: string): Thunk => editRow(rowId, rowEdits.del
 
 export const moveToNextCell = (): Thunk => (dispatch, getState) => {
   const { cell } = getState().hand;
-  const index = indexOfRow(getState(), cell?.rowId);
+  const index = selectIndexInHand(getState());
   if (!cell || index < 0) return dispatch(addPoint());
   // Understood first, so that "2%" in a level row makes the new row a grade too.
   dispatch(leaveCell(cell));
