@@ -5,6 +5,7 @@ import { stepBeside, stepIndexAt } from '../foundation/lookup';
 import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
+import type { Rows } from '../ground/rowEdits';
 import { sameItems } from '../model/lists';
 import type { Run } from '../model/records';
 import type { Draft } from './draft';
@@ -30,17 +31,15 @@ export const isKept = (state: State, { id, projectId }: Run): boolean =>
 /** The worked example belongs to no project. */
 export const selectOpenProject = (state: State) => selectProject(state, selectRun(state).projectId);
 
-// Nearly every search is for the row in hand, which is where it was last found.
+// Nearly every search is for the row in hand, which typing leaves where it was last found.
 let lastFound = 0;
-
-/** -1 where no row has the id. */
-export function indexOfRow(state: State, id?: string): number {
-  if (id === undefined) return -1;
-  const rows = selectRows(state);
+const findRow = lruMemoize((rows: Rows, id: string) => {
   if (rows[lastFound]?.id !== id) lastFound = rows.findIndex(row => row.id === id);
   return lastFound;
-}
+});
 
+/** -1 where no row has the id. */
+export const indexOfRow = (state: State, id?: string): number => (id ? findRow(selectRows(state), id) : -1);
 export const selectIndexInHand = (state: State) => indexOfRow(state, state.hand.cell?.rowId);
 export const selectGround = derive([selectRows], resolveGround);
 
