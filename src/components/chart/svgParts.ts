@@ -1,0 +1,1 @@
+export { G, Path, Text } from 'react-native-svg';
