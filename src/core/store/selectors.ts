@@ -1,4 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import isEqual from 'fast-deep-equal';
 import { withEdits } from '../foundation/calculate';
 import { stepId } from '../foundation/edits';
 import { stepBeside, stepIndexAt } from '../foundation/lookup';
@@ -6,7 +7,6 @@ import { canBuild } from '../ground/parameters';
 import { readJob } from '../ground/readJob';
 import { resolveGround } from '../ground/resolve';
 import type { Rows } from '../ground/rowEdits';
-import { sameItems } from '../model/lists';
 import type { Run } from '../model/records';
 import type { Draft } from './draft';
 import type { State } from './state';
@@ -14,8 +14,7 @@ import type { State } from './state';
 // Only the latest value is kept. The default cache would hold a whole result for every entry in the undo history.
 const derive = createSelectorCreator({ memoize: lruMemoize, argsMemoize: lruMemoize }).withTypes<State>();
 
-const sameValues = (a: object, b: object) => sameItems(Object.values(a), Object.values(b));
-const keepIfSame = { memoizeOptions: { resultEqualityCheck: sameValues } };
+const keepIfSame = { memoizeOptions: { resultEqualityCheck: isEqual } };
 
 /** Only the screens of an open run ask for it. */
 export const selectDraft = (state: State): Draft => state.draft.present!;
@@ -60,8 +59,11 @@ const selectJobInput = derive(
   keepIfSame,
 );
 
-const selectReadingForAnyLayout = derive([selectJobInput, selectRows, selectGround], (input, rows, ground) =>
-  readJob({ ...input, layout: 'follow' }, rows, ground),
+/** Text that changes no value, such as a tidied number or a blank row, keeps the job and so its layouts. */
+const selectReadingForAnyLayout = derive(
+  [selectJobInput, selectRows, selectGround],
+  (input, rows, ground) => readJob({ ...input, layout: 'follow' }, rows, ground),
+  keepIfSame,
 );
 
 export const selectLayoutKind = (state: State) => selectRun(state).layout;

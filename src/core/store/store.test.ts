@@ -1,6 +1,7 @@
 import { flushSaves } from './actions/account';
+import { editRun } from './actions/edit';
 import { chooseDatumMode, chooseLayout, nudge, removeStep } from './actions/layout';
-import { importPoints, leaveCell, typeInCell } from './actions/points';
+import { addPoint, changeRowMode, importPoints, leaveCell, typeInCell } from './actions/points';
 import { createProject, deleteProject } from './actions/projects';
 import { saveReport } from './actions/reports';
 import { addRun, deleteRun, duplicateRun, openRun } from './actions/runs';
@@ -51,6 +52,24 @@ test('a keystroke in a long run writes one point, its run and its project', asyn
   dispatch(typeInCell(valueCell(getState(), 250), '5'));
   await dispatch(flushSaves());
   expect(database.rowsWritten() - before).toBe(3);
+});
+
+test('an edit that changes no value keeps the result, and one of a millimetre does not', async () => {
+  const { dispatch, getState } = await startApp();
+  dispatch(importPoints(wavy(500), 'replace'));
+  const cell = valueCell(getState(), 250);
+  dispatch(typeInCell(cell, '50,5'));
+  await jest.runAllTimersAsync();
+  const result = selectResult(getState());
+  expect(result).not.toBeNull();
+  for (const edit of [leaveCell(cell), changeRowMode(250, 'grade'), addPoint(), editRun({ minDepth: '1' })]) {
+    const before = getState().draft;
+    dispatch(edit);
+    expect(getState().draft).not.toBe(before);
+    expect(selectResult(getState())).toBe(result);
+  }
+  dispatch(typeInCell(valueCell(getState(), 0), '50.001'));
+  expect(selectResult(getState())).toBeNull();
 });
 
 test('a nudge and a removal never solve again, and another layout clears the removals', async () => {

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../config/theme';
 import type { Profile } from '../../../core/drawing/profile';
 import { SHORT_RUN } from '../../../core/store/autosolve';
-import { selectGround, selectIndexInHand, selectProblem, selectResult } from '../../../core/store/selectors';
+import { selectGround, selectIndexInHand, selectJob, selectProblem, selectResult } from '../../../core/store/selectors';
 import type { State } from '../../../core/store/state';
 import { SmallChart } from '../../chart/SmallChart';
 import { Note } from '../../ui/Text';
@@ -35,7 +35,7 @@ export function LiveChart() {
   const styles = useStyles();
   const rules = useRules();
   const stale = useAppSelector(state => selectProblem(state) !== null);
-  const points = useAppSelector(state => selectGround(state).points);
+  const points = useAppSelector(state => selectJob(state)?.points ?? selectGround(state).points);
   const result = useAppSelector(selectResult);
   const marked = useAppSelector(selectPointInHand);
   const solving = useSolvingStatus();
