@@ -53,22 +53,35 @@ export function understandField(rows: Rows, index: number, field: RowField): Row
   return changeRow(rows, index, { inputMode: entry.value.mode, inputValue: formatEntry(entry.value) });
 }
 
-/** Any grade or ratio that would no longer give its point's level is replaced by that level. */
-function holdLevels(rows: Rows, wanted: readonly (Point | null)[]): Rows {
-  const traverse = new Traverse();
+/**
+ * Any grade or ratio that would no longer give its point's level is replaced by that level.
+ * A typed level is measured from no other row, so only those between the two nearest the change are walked.
+ */
+function holdLevels(rows: Rows, wanted: readonly (Point | null)[], changed: number): Rows {
   const readings = readRows(rows);
-  return rows.map((row, index) => {
-    if (readings[index].blank) return row;
-    const level = wanted[index]?.level;
-    const holds = level === undefined || traverse.levelOf(readings[index]) === level;
+  const isTypedLevel = (index: number) => {
+    const { entry } = readings[index];
+    return wanted[index] && entry.ok && entry.value.mode === 'level';
+  };
+  let [first, end] = [Math.max(0, changed - 1), changed + 1];
+  while (first > 0 && !isTypedLevel(first)) first--;
+  while (end < rows.length && !isTypedLevel(end)) end++;
+
+  const traverse = new Traverse();
+  const between = rows.slice(first, end).map((row, offset) => {
+    const reading = readings[first + offset];
+    if (reading.blank) return row;
+    const level = wanted[first + offset]?.level;
+    const holds = level === undefined || traverse.levelOf(reading) === level;
     const held: GroundPoint = holds ? row : { ...row, inputMode: 'level', inputValue: formatMetres(level) };
-    traverse.advance(holds ? readings[index] : readRow(held));
+    traverse.advance(holds ? reading : readRow(held));
     return held;
   });
+  return spliced(rows, first, between.length, between);
 }
 
 export function deleteRow(rows: Rows, index: number): Rows {
-  const kept = holdLevels(spliced(rows, index, 1), spliced(resolveGround(rows).resolved, index, 1));
+  const kept = holdLevels(spliced(rows, index, 1), spliced(resolveGround(rows).resolved, index, 1), index);
   return kept.length > 0 ? kept : appendRows([], rows[0].runId, [blankRow('level')]);
 }
 
@@ -95,7 +108,7 @@ export function insertRowAfter(rows: Rows, index: number): Rows {
     order: Math.floor((before.order + after.order) / 2),
     corner: false,
   };
-  return holdLevels(spliced(rows, index + 1, 0, [row]), spliced(resolved, index + 1, 0, [point]));
+  return holdLevels(spliced(rows, index + 1, 0, [row]), spliced(resolved, index + 1, 0, [point]), index + 1);
 }
 
 /** The nearest row before or after that is not blank. */
