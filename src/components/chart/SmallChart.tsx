@@ -18,7 +18,6 @@ const Frame = stencil(({ size, ...camera }: Camera & { size: Size }) => (
   <>
     <View style={[chartStyles.plot, plotWithin(size, false)]}>
       <Blank number={0} />
-      <Blank number={1} />
     </View>
     <Paint layer={drawAxes(camera, size, false)} size={size} />
   </>
@@ -30,8 +29,9 @@ function Drawing({ points, result, marked, size }: Props & { size: Size }) {
     const camera = stageOf({ points, result }, plot, COMPACT_MARGINS).fitted;
     return { camera, section: drawSection({ points, result }, camera, plot, false) };
   }, [points, result, plot]);
-  const cursor = marked && <Paint layer={drawCursor(marked, camera, plot)} size={plot} />;
-  return <Frame {...camera} size={size} fillings={[<Paint layer={section} size={plot} />, cursor]} />;
+  // The cursor shares the section's picture, because a keystroke moves both.
+  const shapes = section.shapes.concat(marked ? drawCursor(marked, camera, plot).shapes : []);
+  return <Frame {...camera} size={size} fillings={[<Paint layer={{ shapes, labels: [] }} size={plot} />]} />;
 }
 
 /** The whole profile, always fitted, with no gestures. */

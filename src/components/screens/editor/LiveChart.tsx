@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../../config/theme';
 import type { Profile } from '../../../core/drawing/profile';
@@ -17,6 +17,7 @@ const LEAST_HEIGHT = 76;
 
 const useStyles = themed(palette => ({
   frame: { justifyContent: 'center', paddingTop: SPACE.xs, paddingRight: SPACE.s },
+  hidden: { display: 'none' },
   stale: { flex: 1, opacity: 0.3 },
   tag: {
     position: 'absolute',
@@ -30,43 +31,48 @@ const useStyles = themed(palette => ({
 
 const selectPointInHand = (state: State) => selectGround(state).resolved[selectIndexInHand(state)];
 
-/** Redraws with every keystroke. While the input is wrong it keeps the last good drawing, and says so. */
-export function LiveChart() {
+/** While the input is wrong it keeps the last good drawing, and says so. */
+function Contents() {
   const styles = useStyles();
-  const rules = useRules();
   const stale = useAppSelector(state => selectProblem(state) !== null);
   const points = useAppSelector(state => selectJob(state)?.points ?? selectGround(state).points);
   const result = useAppSelector(selectResult);
   const marked = useAppSelector(selectPointInHand);
   const solving = useSolvingStatus();
-  const [good, setGood] = useState<Profile | null>(null);
-  const shown = points && (!stale || !good) ? { points, result } : good;
-  if (shown && (shown.points !== good?.points || shown.result !== good.result)) setGood(shown);
+  const good = useRef<Profile | null>(null);
+  const isNew = points !== good.current?.points || result !== good.current.result;
+  if (points && isNew && (!stale || !good.current)) good.current = { points, result };
+  const shown = good.current;
 
   // On a long run one point is less than a pixel, so the field is drawn first and the chart a frame later.
   const isLong = (shown?.points.length ?? 0) > SHORT_RUN;
-  const later = { shown: useDeferredValue(isLong ? good : null), marked: useDeferredValue(isLong ? marked : null) };
+  const later = { shown: useDeferredValue(isLong ? shown : null), marked: useDeferredValue(isLong ? marked : null) };
 
-  const screenHeight = useWindowDimensions().height;
-  if (useIsCramped()) return null;
+  if (!shown) return <Note align="center">The profile is drawn from two points.</Note>;
   const status = stale ? 'Out of date' : solving;
   return (
-    <View style={[styles.frame, rules.below, { height: Math.max(LEAST_HEIGHT, screenHeight * SHARE_OF_SCREEN) }]}>
-      {shown ? (
-        <>
-          <SmallChart
-            {...(isLong && later.shown ? { ...later.shown, marked: later.marked } : { ...shown, marked })}
-            style={stale ? styles.stale : box.fill}
-          />
-          {status && (
-            <Note testID="chart-status" style={styles.tag}>
-              {status}
-            </Note>
-          )}
-        </>
-      ) : (
-        <Note align="center">The profile is drawn from two points.</Note>
+    <>
+      <SmallChart
+        {...(isLong && later.shown ? { ...later.shown, marked: later.marked } : { ...shown, marked })}
+        style={stale ? styles.stale : box.fill}
+      />
+      {status && (
+        <Note testID="chart-status" style={styles.tag}>
+          {status}
+        </Note>
       )}
+    </>
+  );
+}
+
+/** Redraws with every keystroke. */
+export function LiveChart() {
+  const styles = useStyles();
+  const rules = useRules();
+  const height = Math.max(LEAST_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
+  return (
+    <View style={[styles.frame, rules.below, useIsCramped() ? styles.hidden : { height }]}>
+      <Contents />
     </View>
   );
 }
