@@ -32,7 +32,7 @@ const useStyles = themed(palette => ({
 const selectPointInHand = (state: State) => selectGround(state).resolved[selectIndexInHand(state)];
 
 /** While the input is wrong it keeps the last good drawing, and says so. */
-function Contents() {
+function Contents({ isHidden }: { isHidden: boolean }) {
   const styles = useStyles();
   const stale = useAppSelector(state => selectProblem(state) !== null);
   const points = useAppSelector(state => selectJob(state)?.points ?? selectGround(state).points);
@@ -48,6 +48,7 @@ function Contents() {
   const isLong = (shown?.points.length ?? 0) > SHORT_RUN;
   const later = { shown: useDeferredValue(isLong ? shown : null), marked: useDeferredValue(isLong ? marked : null) };
 
+  if (isHidden) return null;
   if (!shown) return <Note align="center">The profile is drawn from two points.</Note>;
   const status = stale ? 'Out of date' : solving;
   return (
@@ -69,10 +70,11 @@ function Contents() {
 export function LiveChart() {
   const styles = useStyles();
   const rules = useRules();
+  const isHidden = useIsCramped();
   const height = Math.max(LEAST_HEIGHT, useWindowDimensions().height * SHARE_OF_SCREEN);
   return (
-    <View style={[styles.frame, rules.below, useIsCramped() ? styles.hidden : { height }]}>
-      <Contents />
+    <View style={[styles.frame, rules.below, isHidden ? styles.hidden : { height }]}>
+      <Contents isHidden={isHidden} />
     </View>
   );
 }
