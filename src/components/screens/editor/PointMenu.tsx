@@ -7,6 +7,7 @@ import { useAppDispatch, useAppStore } from '../shared/hooks';
 export function PointMenu({ index, onClose }: { index: number; onClose(): void }) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  // It holds the point and not its place, because on iOS it acts only after it has closed.
   const [{ id, corner }] = useState(() => selectRows(store.getState())[index]);
   return (
     <Menu
